@@ -1,0 +1,5 @@
+/** `microphone` includes the separate speech recognition permission of iOS. */
+export type PermissionName = 'microphone' | 'camera';
+
+/** `undetermined`: a request shows the system prompt. `denied`: only system settings can grant it. */
+export type PermissionStatus = 'granted' | 'undetermined' | 'denied';
