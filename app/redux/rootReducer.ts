@@ -1,0 +1,12 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import {accountReducer} from './slices/accountSlice';
+import {deviceReducer} from './slices/deviceSlice';
+import {settingsReducer} from './slices/settingsSlice';
+
+export const rootReducer = combineReducers({
+  account: accountReducer,
+  device: deviceReducer,
+  settings: settingsReducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;

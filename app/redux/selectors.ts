@@ -1,0 +1,28 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {GUEST_OWNER_ID} from '../types/conversation';
+import type {DisplayLanguage} from '../types/settings';
+import {getAllowedPair} from '../utils/languagePair';
+import type {RootState} from './rootReducer';
+
+export function selectOwnerId(state: RootState): string {
+  return state.account.staff?.uid ?? GUEST_OWNER_ID;
+}
+
+export function selectProfile(state: RootState) {
+  return state.account.staff?.profile ?? null;
+}
+
+export function selectDisplayLanguage({
+  settings,
+  device,
+}: RootState): DisplayLanguage {
+  return settings.appLanguage === 'system'
+    ? device.systemDisplayLanguage
+    : settings.appLanguage;
+}
+
+/** Null without a staff account. */
+export const selectLanguagePair = createSelector(
+  [selectProfile, (state: RootState) => state.settings.lastPair],
+  (profile, lastPair) => profile && getAllowedPair(profile, lastPair),
+);

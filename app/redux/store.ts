@@ -1,0 +1,29 @@
+import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import type {Services} from '../services/interfaces';
+import {rootReducer, type RootState} from './rootReducer';
+import {accountCheckRequested} from './slices/accountSlice';
+import {verifyAccount} from './thunks/accountThunks';
+import type {AppDispatch, ThunkExtra} from './thunkTypes';
+
+export function createAppStore(services: Services) {
+  const extraArgument: ThunkExtra = {services};
+
+  const listeners = createListenerMiddleware<RootState, AppDispatch>();
+  listeners.startListening({
+    actionCreator: accountCheckRequested,
+    effect: (_action, {dispatch}) => dispatch(verifyAccount()),
+  });
+
+  return configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument},
+        // Both checks walk every turn on every partial result.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;

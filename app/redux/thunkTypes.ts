@@ -1,0 +1,16 @@
+import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import type {Services} from '../services/interfaces';
+import type {RootState} from './rootReducer';
+
+export interface ThunkExtra {
+  services: Services;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkExtra,
+  UnknownAction
+>;
