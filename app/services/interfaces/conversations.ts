@@ -4,6 +4,13 @@ import type {
   Speaker,
   Turn,
 } from '../../types/conversation';
+import type {
+  ConversationRef,
+  HistoryBatch,
+  HistoryCursor,
+  HistoryTotals,
+  Transcript,
+} from '../../types/history';
 
 export interface TurnChanges {
   /** New or changed turns. A turn replaces the stored turn with the same `seq`. */
@@ -33,5 +40,31 @@ export interface ConversationRepository {
     options: {endedAt: number; keepsAudio: boolean},
   ): Promise<void>;
   /** Deletes the conversation with its turns and recordings, also when it was never stored. */
-  removeConversation(conversation: Conversation): Promise<void>;
+  removeConversation(conversation: ConversationRef): Promise<void>;
+  /** Deletes the owner's saved conversations atomically. Unfinished ones remain. */
+  removeSavedConversations(ownerId: string): Promise<void>;
+  /** A blank `title` clears the title. Returns the changed conversation. */
+  renameConversation(
+    conversation: ConversationRef,
+    title: string,
+  ): Promise<Conversation>;
+
+  getHistoryTotals(ownerId: string): Promise<HistoryTotals>;
+  /** Returns the saved conversations after `cursor` that match `query`. A blank query matches all. */
+  listSavedConversations(
+    ownerId: string,
+    query: string,
+    cursor: HistoryCursor | null,
+  ): Promise<HistoryBatch>;
+  /** Returns null unless `ownerId` has saved the conversation. Rejects when its record is unreadable. */
+  readSavedTranscript(
+    ownerId: string,
+    conversationId: string,
+  ): Promise<Transcript | null>;
+  /** Oldest first. */
+  listUnfinishedConversations(ownerId: string): Promise<Conversation[]>;
+  readUnfinishedTranscript(conversation: Conversation): Promise<Transcript>;
+
+  /** Finishes interrupted deletions, and deletes the audio that no conversation refers to. */
+  cleanUp(isSessionRunning: () => boolean): Promise<void>;
 }
