@@ -1,0 +1,57 @@
+import {Platform, StyleSheet, Text, type TextProps} from 'react-native';
+import {getLanguage} from '../../../contract/languages';
+import {useInterfaceLanguage} from '../../context/LanguageContext';
+import {useTheme} from '../../context/ThemeContext';
+import {
+  getLineHeight,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '../../theme/typography';
+import {type ColorName, getColor} from '../../theme/colors';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Overrides the variant's size. The line height follows it. */
+  fontSize?: number;
+  /** The text's language, when it is not the interface language. It does not change the alignment. */
+  language?: string;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  fontSize = TEXT_VARIANTS[variant].fontSize,
+  language,
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const theme = useTheme();
+  const interfaceLanguage = useInterfaceLanguage();
+  const {code} = language ? getLanguage(language) : interfaceLanguage;
+  return (
+    <Text
+      accessibilityLanguage={code}
+      {...textProps}
+      style={[
+        TEXT_VARIANTS[variant],
+        isCentered ? styles.centered : styles.startAligned,
+        {
+          color: getColor(theme, color),
+          fontSize,
+          lineHeight: getLineHeight(fontSize, code),
+          writingDirection: interfaceLanguage.direction,
+        },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // iOS aligns `auto` by the phone's language, and mirrors `left` in a right-to-left layout.
+  startAligned: {flexShrink: 1, textAlign: Platform.select({ios: 'left'})},
+  centered: {flexShrink: 1, textAlign: 'center'},
+});

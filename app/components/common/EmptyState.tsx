@@ -1,0 +1,63 @@
+import type {PropsWithChildren} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useTheme} from '../../context/ThemeContext';
+import type {Tone} from '../../theme/colors';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+
+interface EmptyStateProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+}
+
+/** Fills its parent with an empty or error state. `children` are the ways forward. */
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'staff',
+  children,
+}: EmptyStateProps) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}>
+      <View
+        style={[styles.circle, {backgroundColor: useTheme().tones[tone].tint}]}>
+        <Icon name={icon} size={52} color={tone} />
+      </View>
+      <AppText role="heading" variant="title" isCentered>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textMuted" isCentered>
+          {message}
+        </AppText>
+      ) : null}
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    paddingHorizontal: 32,
+    paddingTop: 16,
+    paddingBottom: 64,
+  },
+  circle: {
+    width: 112,
+    height: 112,
+    borderRadius: 56,
+    marginBottom: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  actions: {gap: 8, marginTop: 8, minWidth: 200, maxWidth: '100%'},
+});

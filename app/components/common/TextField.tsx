@@ -1,0 +1,95 @@
+import {type ReactNode, type Ref, useState} from 'react';
+import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import {useInterfaceLanguage} from '../../context/LanguageContext';
+import {useTheme} from '../../context/ThemeContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {RADII} from '../../theme/metrics';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Leaves `label` to the screen reader, for a field that its placeholder explains. */
+  isLabelHidden?: boolean;
+  icon?: IconName;
+  errorMessage?: string;
+  /** A control at the end of the field. */
+  accessory?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  icon,
+  errorMessage,
+  accessory,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const theme = useTheme();
+  const {direction} = useInterfaceLanguage();
+  const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage);
+
+  const idleBorderColor = isFocused ? theme.tones.staff.accent : theme.border;
+  const borderColor = errorMessage
+    ? theme.tones.danger.accent
+    : idleBorderColor;
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <AppText variant="captionMedium">{label}</AppText>}
+      <View style={[styles.box, {backgroundColor: theme.card, borderColor}]}>
+        {icon && <Icon name={icon} color="textMuted" />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={theme.textMuted}
+          keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, styles[direction], {color: theme.text}, style]}
+        />
+        {accessory}
+      </View>
+      {errorMessage ? (
+        <AppText role="alert" variant="captionMedium" color="danger">
+          {errorMessage}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: 6},
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderRadius: RADII.input,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    paddingHorizontal: 0,
+    paddingVertical: 8,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  // Unlike Text, TextInput does not mirror its alignment with the layout direction.
+  ltr: {textAlign: 'left'},
+  rtl: {textAlign: 'right'},
+});

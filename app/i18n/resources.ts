@@ -1,0 +1,3 @@
+import * as en from './locales/en';
+
+export const RESOURCES = {en};
