@@ -1,11 +1,13 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import {accountReducer} from './slices/accountSlice';
 import {deviceReducer} from './slices/deviceSlice';
+import {sessionReducer} from './slices/sessionSlice';
 import {settingsReducer} from './slices/settingsSlice';
 
 export const rootReducer = combineReducers({
   account: accountReducer,
   device: deviceReducer,
+  session: sessionReducer,
   settings: settingsReducer,
 });
 

@@ -1,12 +1,16 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {SessionHolder} from '../interpretation/SessionHolder';
 import type {Services} from '../services/interfaces';
 import {rootReducer, type RootState} from './rootReducer';
 import {accountCheckRequested} from './slices/accountSlice';
 import {verifyAccount} from './thunks/accountThunks';
 import type {AppDispatch, ThunkExtra} from './thunkTypes';
 
-export function createAppStore(services: Services) {
-  const extraArgument: ThunkExtra = {services};
+export function createAppStore(
+  services: Services,
+  sessionHolder = new SessionHolder(),
+) {
+  const extraArgument: ThunkExtra = {services, sessionHolder};
 
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
   listeners.startListening({

@@ -7,6 +7,7 @@ import {
   staffAccountLoaded,
 } from '../slices/accountSlice';
 import type {AppThunk} from '../thunkTypes';
+import {suspendSession} from './sessionThunks';
 
 function toAccountProblem(error: unknown): AccountProblem {
   if (error instanceof InstitutionRecordError) {
@@ -53,6 +54,7 @@ export function signOut(
   problem: AccountProblem | null = null,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {services}) => {
+    await dispatch(suspendSession());
     dispatch(signedOut(problem));
     await Promise.allSettled([
       services.preferences.removeStaffAccount(),

@@ -1,0 +1,17 @@
+import {hasVoice, isInputEnabled} from '../interpretation/sessionContext';
+import type {MicMode} from '../types/settings';
+import type {RootState} from './rootReducer';
+
+/** A screen reader activates a button with a double tap, and cannot hold it. */
+export function selectMicMode({device, settings}: RootState): MicMode {
+  return device.isScreenReaderEnabled ? 'toggle' : settings.micMode;
+}
+
+/** False offline and in a closed room. */
+export function selectIsInputEnabled(state: RootState): boolean {
+  return isInputEnabled(state.session);
+}
+
+export function selectHasVoice(state: RootState, languageTag: string): boolean {
+  return hasVoice(state.session, languageTag);
+}
