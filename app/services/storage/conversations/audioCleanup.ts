@@ -1,3 +1,4 @@
+import {SPEECH_CACHE_DIRECTORY} from '../../../utils/audioPaths';
 import type {AudioFileSystem} from '../../interfaces/audio';
 import {readConversationRecords} from './conversationRecords';
 import {getRecordingDirectory, listRecordedConversationIds} from './recordings';
@@ -5,7 +6,6 @@ import {splitIntoChunks, type ReadResult} from './records';
 import type {ConversationRecord} from './schemas';
 import type {StorageDevice} from './storageDevice';
 
-const SPEECH_CACHE_DIRECTORY = 'speech';
 /** Records parsed between two storage calls, which yield to the user interface. */
 const RECORDS_PER_STEP = 50;
 

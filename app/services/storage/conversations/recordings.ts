@@ -1,7 +1,7 @@
 import type {AudioUsage, Speaker, Turn} from '../../../types/conversation';
+import {RECORDINGS_DIRECTORY} from '../../../utils/audioPaths';
 import type {AudioFileSystem} from '../../interfaces/audio';
 
-const RECORDINGS_DIRECTORY = 'recordings';
 const WAV_HEADER_BYTES = 44;
 
 export interface RecordingFile {
