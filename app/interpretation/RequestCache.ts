@@ -1,4 +1,4 @@
-import {ignoreError} from './promises';
+import {ignoreError} from '../utils/promises';
 
 /** A least-recently-used cache that shares requests in flight and keeps no failure. */
 export class RequestCache<Value> {

@@ -12,7 +12,7 @@ import {
   type PrefetcherFactory,
   type SessionParts,
 } from './createSessionParts';
-import {ignoreError, waitAtMost} from './promises';
+import {ignoreError, waitAtMost} from '../utils/promises';
 import type {SessionContext} from './sessionContext';
 
 const MIC_CLOSE_TIMEOUT_MS = 3000;

@@ -1,5 +1,5 @@
 import type {ConnectionStatus} from '../../types/session';
-import {ignoreError} from '../promises';
+import {ignoreError} from '../../utils/promises';
 import {Timer} from '../Timer';
 
 const BACKOFF_DELAYS_MS = [1000, 2000, 4000, 8000];

@@ -1,5 +1,5 @@
 import type {ReadAloudState} from '../../types/session';
-import {ignoreError} from '../promises';
+import {ignoreError} from '../../utils/promises';
 import type {SessionContext} from '../sessionContext';
 import type {SpeechCache, Utterance} from './SpeechCache';
 

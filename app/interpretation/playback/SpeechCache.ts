@@ -1,10 +1,10 @@
 import {getErrorReason} from '../../services/interfaces/backend';
-import {ignoreError} from '../promises';
+import {SPEECH_CACHE_DIRECTORY} from '../../utils/audioPaths';
+import {ignoreError} from '../../utils/promises';
 import {RequestCache} from '../RequestCache';
 import {hasVoice, type SessionContext} from '../sessionContext';
 import {splitText} from '../splitText';
 
-const SPEECH_DIRECTORY = 'speech';
 export const MAX_CACHED_SPEECH_COUNT = 200;
 
 export interface Utterance {
@@ -51,7 +51,7 @@ export class SpeechCache {
   /** The next launch removes the directory if this fails. */
   async dispose(): Promise<void> {
     this.isDisposed = true;
-    await this.removePath(SPEECH_DIRECTORY);
+    await this.removePath(SPEECH_CACHE_DIRECTORY);
   }
 
   private async download(text: string, language: string): Promise<string> {
@@ -64,8 +64,8 @@ export class SpeechCache {
         }
         throw error;
       });
-    const path = `${SPEECH_DIRECTORY}/${createUuid()}.${fileExtension}`;
-    await fileSystem.createDirectory(SPEECH_DIRECTORY);
+    const path = `${SPEECH_CACHE_DIRECTORY}/${createUuid()}.${fileExtension}`;
+    await fileSystem.createDirectory(SPEECH_CACHE_DIRECTORY);
     await fileSystem.writeBase64File(path, audioBase64);
     if (this.isDisposed) {
       await this.removePath(path);

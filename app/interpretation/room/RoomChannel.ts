@@ -1,7 +1,7 @@
 import type {Room, RoomMessage} from '../../../contract/rooms';
 import type {Unsubscribe} from '../../services/interfaces/device';
 import type {RoomStatus} from '../../types/session';
-import {createDeferred, ignoreError, waitAtMost} from '../promises';
+import {createDeferred, ignoreError, waitAtMost} from '../../utils/promises';
 import type {SessionContext} from '../sessionContext';
 import {Timer} from '../Timer';
 import type {TurnLog} from '../turns/TurnLog';

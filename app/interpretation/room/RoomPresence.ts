@@ -4,7 +4,7 @@ import {
 } from '../../../contract/limits';
 import type {Room} from '../../../contract/rooms';
 import type {RoomStatus} from '../../types/session';
-import {ignoreError} from '../promises';
+import {ignoreError} from '../../utils/promises';
 import type {SessionContext} from '../sessionContext';
 import {Timer} from '../Timer';
 import {isRoomClosedError} from './roomErrors';
@@ -25,7 +25,6 @@ export class RoomPresence {
   private isSendingInBackground = false;
   private isStopped = false;
   private snapshotCount = 0;
-  private firstServerTime: number | null = null;
   private readonly heartbeatTimer = new Timer(() => this.sendInBackground());
   private readonly listenerTimer = new Timer(() =>
     this.listener.onListenerStalled(),
@@ -89,25 +88,20 @@ export class RoomPresence {
     }
   }
 
-  applyRoom({hostPresence, guestPresence, createdAt}: Room): void {
-    if (this.isStopped) {
+  applyRoom({hostPresence, guestPresence}: Room): void {
+    if (this.isStopped || !hostPresence || !guestPresence) {
       return;
     }
     this.snapshotCount += 1;
     this.listenerTimer.cancel();
     // Every heartbeat causes a snapshot, so the latest one is the server's current time.
     const serverTime = Math.max(
-      hostPresence?.heartbeatAt ?? createdAt,
-      guestPresence?.heartbeatAt ?? createdAt,
+      hostPresence.heartbeatAt,
+      guestPresence.heartbeatAt,
     );
     const isHost = this.context.conversation.ownerSpeaker === 'A';
     const partner = isHost ? guestPresence : hostPresence;
-    if (hostPresence || guestPresence) {
-      this.firstServerTime ??= serverTime;
-    }
-    const lastSeenAt =
-      partner?.heartbeatAt ?? this.firstServerTime ?? serverTime;
-    const remainingMs = lastSeenAt + HEARTBEAT_TIMEOUT_MS - serverTime;
+    const remainingMs = partner.heartbeatAt + HEARTBEAT_TIMEOUT_MS - serverTime;
     if (remainingMs <= 0) {
       this.reportAbsentPartner();
       return;
@@ -115,7 +109,7 @@ export class RoomPresence {
     this.partnerTimer.restart(remainingMs);
     this.listener.onPartnerChange({
       partner: 'present',
-      isPartnerSpeaking: partner?.isSpeaking ?? false,
+      isPartnerSpeaking: partner.isSpeaking,
     });
   }
 

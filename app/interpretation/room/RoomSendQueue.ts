@@ -1,7 +1,7 @@
 import type {RoomRequest} from '../../../contract/rooms';
 import {getErrorReason} from '../../services/interfaces/backend';
 import {getListenerLanguage} from '../../utils/speakers';
-import {createDeferred} from '../promises';
+import {createDeferred} from '../../utils/promises';
 import type {SessionContext} from '../sessionContext';
 import {Timer} from '../Timer';
 import type {TurnLog} from '../turns/TurnLog';

@@ -2,7 +2,7 @@ import type {RecognitionError} from '../../services/interfaces/audio';
 import type {Speaker} from '../../types/conversation';
 import type {MicProblem} from '../../types/session';
 import {getSpeakerLanguage} from '../../utils/speakers';
-import {ignoreError} from '../promises';
+import {ignoreError} from '../../utils/promises';
 import {
   isInputEnabled,
   isLocalSpeaker,

@@ -1,6 +1,6 @@
 import type {Speaker} from '../../types/conversation';
 import type {RecordingStatus} from '../../types/session';
-import {ignoreError} from '../promises';
+import {ignoreError} from '../../utils/promises';
 import type {SessionContext} from '../sessionContext';
 
 /** One press needs 1 MB. The rest keeps the text of the turns writable. */

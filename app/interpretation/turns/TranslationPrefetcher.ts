@@ -1,5 +1,5 @@
 import type {Speaker} from '../../types/conversation';
-import {ignoreError} from '../promises';
+import {ignoreError} from '../../utils/promises';
 import {Timer} from '../Timer';
 import type {Translator} from './Translator';
 

@@ -2,7 +2,7 @@ import type {RevisionKind} from '../../../contract/rooms';
 import type {Speaker, Turn} from '../../types/conversation';
 import type {SessionTurn} from '../../types/session';
 import {getOtherSpeaker} from '../../utils/speakers';
-import {SerialQueue} from '../promises';
+import {SerialQueue} from '../../utils/promises';
 import {splitText} from '../splitText';
 import type {Translator} from './Translator';
 import type {TurnLog} from './TurnLog';

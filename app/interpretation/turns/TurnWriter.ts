@@ -1,6 +1,6 @@
 import type {Speaker, Turn} from '../../types/conversation';
 import type {SessionTurn} from '../../types/session';
-import {ignoreError, SerialQueue} from '../promises';
+import {ignoreError, SerialQueue} from '../../utils/promises';
 import type {SessionContext} from '../sessionContext';
 
 function toStoredTurn(turn: SessionTurn): Turn {
