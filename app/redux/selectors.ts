@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {GUEST_OWNER_ID} from '../types/conversation';
+import type {SessionOptions} from '../types/session';
 import type {DisplayLanguage} from '../types/settings';
 import {getAllowedPair} from '../utils/languagePair';
 import type {RootState} from './rootReducer';
@@ -25,4 +26,17 @@ export function selectDisplayLanguage({
 export const selectLanguagePair = createSelector(
   [selectProfile, (state: RootState) => state.settings.lastPair],
   (profile, lastPair) => profile && getAllowedPair(profile, lastPair),
+);
+
+/** The `Session` route's parameters for the current language pair. Null without a staff account. */
+export const selectOnePhoneSessionOptions = createSelector(
+  [selectProfile, selectLanguagePair],
+  (profile, pair): SessionOptions | null =>
+    profile &&
+    pair && {
+      langA: pair.mine,
+      langB: pair.visitor,
+      audioSaveAllowed: profile.audioSaveAllowed,
+      room: null,
+    },
 );

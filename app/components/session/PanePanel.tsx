@@ -1,0 +1,64 @@
+import {type PropsWithChildren, useEffect, useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useTheme} from '../../context/ThemeContext';
+import {useAppTranslation} from '../../hooks/useAppTranslation';
+import {useAppSelector} from '../../redux/hooks';
+import {selectLastIncomingTurnId} from '../../redux/turnSelectors';
+import {PAGE_MARGIN} from '../../theme/metrics';
+import {COMPACT_FONT_SCALE} from '../../theme/typography';
+import {AppText} from '../common/AppText';
+import {IconButton} from '../common/IconButton';
+
+interface PanePanelProps extends PropsWithChildren {
+  title: string;
+  onClose(): void;
+}
+
+/** Covers the visitor's pane in place of a sheet, which would not rotate. A new subtitle closes it. */
+export function PanePanel({title, onClose, children}: PanePanelProps) {
+  const t = useAppTranslation('common');
+  const backgroundColor = useTheme().panes.B;
+  const incomingTurnId = useAppSelector(state =>
+    selectLastIncomingTurnId(state, 'B'),
+  );
+  const [initialTurnId] = useState(incomingTurnId);
+
+  useEffect(() => {
+    if (incomingTurnId !== initialTurnId) {
+      onClose();
+    }
+  }, [incomingTurnId, initialTurnId, onClose]);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, {backgroundColor}]}>
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {title}
+        </AppText>
+        <IconButton
+          size={36}
+          tone="visitor"
+          icon="close"
+          label={t('close')}
+          onPress={onClose}
+        />
+      </View>
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 12,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: 6,
+  },
+  content: {gap: 8, paddingHorizontal: PAGE_MARGIN, paddingBottom: 8},
+});

@@ -1,0 +1,91 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSessionView} from '../../context/SessionContext';
+import {useTheme} from '../../context/ThemeContext';
+import {useAppTranslation} from '../../hooks/useAppTranslation';
+import {useUpdateSettings} from '../../hooks/useUpdateSettings';
+import {useAppSelector} from '../../redux/hooks';
+import {SPEAKER_TONES} from '../../theme/colors';
+import {COMPACT_FONT_SCALE} from '../../theme/typography';
+import {IconButton} from '../common/IconButton';
+import {PillButton} from '../common/PillButton';
+import {ElapsedTime} from './ElapsedTime';
+import {RoomStatusChip} from './RoomStatusChip';
+
+/** Below this width, in unscaled points, the auto-read toggle has room for its icon only. */
+const MIN_LABELLED_WIDTH = 350;
+
+function AutoReadToggle() {
+  const t = useAppTranslation('session');
+  const {width, fontScale} = useWindowDimensions();
+  const updateSettings = useUpdateSettings();
+  const isOn = useAppSelector(state => state.settings.autoRead);
+  const buttonProps = {
+    role: 'switch',
+    'aria-checked': isOn,
+    label: t('bar.autoRead'),
+    icon: isOn ? 'volume-high' : 'volume-mute-outline',
+    tone: SPEAKER_TONES[useSessionView().ownerSpeaker],
+    onPress: () => updateSettings({autoRead: !isOn}),
+  } as const;
+  return width / fontScale < MIN_LABELLED_WIDTH ? (
+    <IconButton
+      {...buttonProps}
+      size={40}
+      variant={isOn ? 'filled' : 'tinted'}
+    />
+  ) : (
+    <PillButton
+      {...buttonProps}
+      isFilled={isOn}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      style={styles.toggle}
+    />
+  );
+}
+
+interface SessionBarProps {
+  isEnding: boolean;
+  /** The safe area inset, when the bar is at the top of the screen. */
+  insetTop?: number;
+}
+
+export function SessionBar({isEnding, insetTop}: SessionBarProps) {
+  const t = useAppTranslation('session');
+  const {isRoom, requestEnd} = useSessionView();
+  const borderColor = useTheme().border;
+  return (
+    <View
+      style={[
+        styles.bar,
+        {borderColor},
+        insetTop === undefined ? styles.between : {marginTop: insetTop},
+      ]}>
+      <AutoReadToggle />
+      {isRoom ? <RoomStatusChip /> : <ElapsedTime />}
+      <PillButton
+        testID="end-session"
+        tone="danger"
+        icon="stop"
+        label={t('bar.end')}
+        isLoading={isEnding}
+        disabled={isEnding}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        onPress={requestEnd}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderBottomWidth: 1,
+  },
+  between: {borderTopWidth: 1},
+  toggle: {flexShrink: 1},
+});

@@ -1,0 +1,98 @@
+import {FlashList} from '@shopify/flash-list';
+import {type ReactElement, type ReactNode, useCallback, useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAppTranslation} from '../../hooks/useAppTranslation';
+import {useFollowNewest} from '../../hooks/useFollowNewest';
+import {useAppSelector} from '../../redux/hooks';
+import {selectLastTurn, selectTurnIds} from '../../redux/turnSelectors';
+import type {Tone} from '../../theme/colors';
+import {PAGE_MARGIN} from '../../theme/metrics';
+import {IconButton} from '../common/IconButton';
+
+const MAINTAIN_POSITION = {disabled: true};
+
+interface TurnListProps {
+  tone: Tone;
+  /** Must keep its identity, or every visible turn renders again. */
+  renderTurn(turnId: string): ReactElement;
+  /** Shown until the first turn. */
+  notice: ReactNode;
+  footer: ReactNode;
+  /** Returns to the newest content when it becomes true. */
+  isReaderSpeaking: boolean;
+}
+
+export function TurnList({
+  tone,
+  renderTurn,
+  notice,
+  footer,
+  isReaderSpeaking,
+}: TurnListProps) {
+  const t = useAppTranslation('session');
+  const turnIds = useAppSelector(selectTurnIds);
+  const lastRowKey = useAppSelector(state => {
+    const turn = selectLastTurn(state);
+    return turn
+      ? `${turn.id}/${turn.translationStatus}/${turn.revisions.length}`
+      : '';
+  });
+  const {listProps, onFooterLayout, isFollowing, resumeFollowing} =
+    useFollowNewest(turnIds.length, lastRowKey);
+
+  useEffect(() => {
+    if (isReaderSpeaking) {
+      resumeFollowing();
+    }
+  }, [isReaderSpeaking, resumeFollowing]);
+
+  const renderItem = useCallback(
+    ({item}: {item: string}) => (
+      <View style={styles.row}>{renderTurn(item)}</View>
+    ),
+    [renderTurn],
+  );
+
+  return (
+    <View style={styles.list}>
+      <FlashList
+        {...listProps}
+        data={turnIds}
+        keyExtractor={getTurnKey}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={MAINTAIN_POSITION}
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={<View style={styles.notice}>{notice}</View>}
+        ListFooterComponent={<View onLayout={onFooterLayout}>{footer}</View>}
+      />
+      {!isFollowing && turnIds.length > 0 && (
+        <IconButton
+          variant="filled"
+          size={36}
+          tone={tone}
+          icon="arrow-down"
+          label={t('turn.showLatest')}
+          onPress={resumeFollowing}
+          style={styles.latestButton}
+        />
+      )}
+    </View>
+  );
+}
+
+function getTurnKey(turnId: string): string {
+  return turnId;
+}
+
+const styles = StyleSheet.create({
+  list: {flex: 1},
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: 8,
+  },
+  row: {paddingBottom: 8},
+  notice: {flexGrow: 1, justifyContent: 'center', gap: 12, paddingVertical: 8},
+  latestButton: {position: 'absolute', bottom: 8, alignSelf: 'center'},
+});

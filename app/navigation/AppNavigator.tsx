@@ -1,0 +1,58 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useInterfaceLanguage} from '../context/LanguageContext';
+import {useTheme} from '../context/ThemeContext';
+import {useReduceMotion} from '../hooks/useReduceMotion';
+import {useAppSelector} from '../redux/hooks';
+import {selectOwnerId} from '../redux/selectors';
+import {ComposeScreen} from '../screens/ComposeScreen';
+import {HomeScreen} from '../screens/HomeScreen';
+import {SessionScreen} from '../screens/SessionScreen';
+import {SettingsScreen} from '../screens/SettingsScreen';
+import {SignInScreen} from '../screens/SignInScreen';
+import type {RootStackParamList} from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function AppNavigator() {
+  const theme = useTheme();
+  const {direction} = useInterfaceLanguage();
+  const isMotionReduced = useReduceMotion();
+  const isStaff = useAppSelector(state => state.account.staff !== null);
+  const ownerId = useAppSelector(selectOwnerId);
+  const baseTheme = theme.isDark ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      direction={direction}
+      documentTitle={{enabled: false}}
+      theme={{
+        ...baseTheme,
+        colors: {...baseTheme.colors, background: theme.background},
+      }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+        }}>
+        {isStaff ? (
+          <Stack.Group>
+            <Stack.Screen name="Home" component={HomeScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </Stack.Group>
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+        )}
+        {/* The key closes these screens when the owner changes, so no owner sees another's data. */}
+        <Stack.Group navigationKey={ownerId}>
+          <Stack.Screen name="Session" component={SessionScreen} />
+          <Stack.Screen name="Compose" component={ComposeScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
