@@ -105,7 +105,7 @@ export function createTestRepository(device: TestDevice = createTestDevice()) {
     do {
       const batch = await repository.listSavedConversations(
         ownerId,
-        query,
+        {text: query, languageCodes: []},
         cursor,
       );
       items.push(...batch.items);

@@ -10,6 +10,8 @@ import {useReduceMotion} from '../hooks/useReduceMotion';
 import {useAppSelector} from '../redux/hooks';
 import {selectOwnerId} from '../redux/selectors';
 import {ComposeScreen} from '../screens/ComposeScreen';
+import {HistoryDetailScreen} from '../screens/HistoryDetailScreen';
+import {HistoryScreen} from '../screens/HistoryScreen';
 import {HomeScreen} from '../screens/HomeScreen';
 import {SessionScreen} from '../screens/SessionScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
@@ -50,6 +52,8 @@ export function AppNavigator() {
         {/* The key closes these screens when the owner changes, so no owner sees another's data. */}
         <Stack.Group navigationKey={ownerId}>
           <Stack.Screen name="Session" component={SessionScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="HistoryDetail" component={HistoryDetailScreen} />
           <Stack.Screen name="Compose" component={ComposeScreen} />
         </Stack.Group>
       </Stack.Navigator>

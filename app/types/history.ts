@@ -1,3 +1,4 @@
+import type {LanguageCode} from '../../contract/languages';
 import type {AudioUsage, Conversation, Turn} from './conversation';
 
 /** Identifies a conversation and its position in its owner's History. */
@@ -28,6 +29,15 @@ export interface HistoryItem extends ConversationRef {
   /** The first turn that contains the query. Null without a query, and for a title-only match. */
   match: TurnMatch | null;
 }
+
+export interface HistoryQuery {
+  /** Matched against turns and titles. Blank text matches every conversation. */
+  text: string;
+  /** The languages whose name matches `text`. They are the title of an untitled conversation. */
+  languageCodes: LanguageCode[];
+}
+
+export const EMPTY_QUERY: HistoryQuery = {text: '', languageCodes: []};
 
 /** The last conversation that a batch examined. */
 export type HistoryCursor = Pick<Conversation, 'id' | 'startedAt'>;

@@ -87,3 +87,16 @@ export function findMatchRange(text: string, query: string): TextRange | null {
   // A query can end inside one character's expansion, such as "s" within "ß".
   return {start, end: Math.max(end, start + 1)};
 }
+
+/** Code units kept before a match. Few enough that the match stays visible in two short lines. */
+const EXCERPT_LEAD_LENGTH = 20;
+
+/** Drops the start of `text` when the match lies far from it. Cuts at a space, or else at the match. */
+export function createExcerpt(text: string, query: string): string {
+  const matchStart = findMatchRange(text, query)?.start ?? 0;
+  if (matchStart <= EXCERPT_LEAD_LENGTH) {
+    return text;
+  }
+  const wordStart = text.indexOf(' ', matchStart - EXCERPT_LEAD_LENGTH) + 1;
+  return `…${text.slice(Math.min(wordStart || matchStart, matchStart))}`;
+}

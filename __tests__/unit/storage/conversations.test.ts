@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {EMPTY_QUERY} from '../../../app/types/history';
 import {
   createConversation,
   createTestRepository,
@@ -238,7 +239,7 @@ describe('keys read', () => {
 
     await repository.getHistoryTotals(OWNER_ID);
     await repository.listUnfinishedConversations(OWNER_ID);
-    await repository.listSavedConversations(OWNER_ID, '', null);
+    await repository.listSavedConversations(OWNER_ID, EMPTY_QUERY, null);
     await storeUnfinished();
 
     return getMany.mock.calls.flatMap(([keys]) => keys).length;

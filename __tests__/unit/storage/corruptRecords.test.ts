@@ -1,3 +1,4 @@
+import {EMPTY_QUERY} from '../../../app/types/history';
 import {
   createTestRepository,
   OWNER_ID,
@@ -95,7 +96,11 @@ describe('when a record and its replica are both unreadable', () => {
     corruptRecords('v1/conversation/newer');
 
     expect(
-      await repository.listSavedConversations(OWNER_ID, 'pecho', null),
+      await repository.listSavedConversations(
+        OWNER_ID,
+        {...EMPTY_QUERY, text: 'pecho'},
+        null,
+      ),
     ).toMatchObject({items: [{id: 'older'}], isIncomplete: true});
   });
 
@@ -132,7 +137,7 @@ describe('when a record and its replica are both unreadable', () => {
       corruptRecords(keyPrefix);
 
       expect(
-        await repository.listSavedConversations(OWNER_ID, '', null),
+        await repository.listSavedConversations(OWNER_ID, EMPTY_QUERY, null),
       ).toEqual({items: [], nextCursor: null, isIncomplete: true});
     },
   );

@@ -8,6 +8,7 @@ import type {
   ConversationRef,
   HistoryBatch,
   HistoryCursor,
+  HistoryQuery,
   HistoryTotals,
   Transcript,
 } from '../../types/history';
@@ -50,10 +51,10 @@ export interface ConversationRepository {
   ): Promise<Conversation>;
 
   getHistoryTotals(ownerId: string): Promise<HistoryTotals>;
-  /** Returns the saved conversations after `cursor` that match `query`. A blank query matches all. */
+  /** Returns the saved conversations after `cursor` that match `query`. */
   listSavedConversations(
     ownerId: string,
-    query: string,
+    query: HistoryQuery,
     cursor: HistoryCursor | null,
   ): Promise<HistoryBatch>;
   /** Returns null unless `ownerId` has saved the conversation. Rejects when its record is unreadable. */

@@ -1,3 +1,4 @@
+import {SerialQueue} from '../../utils/promises';
 import type {ConversationRepository} from '../interfaces/conversations';
 import {
   removeAllOrphanedRecordings,
@@ -42,49 +43,43 @@ export function createConversationRepository(
   const recordingIds = new Set<string>();
   /** Conversations deleted since launch, which a late write must not restore. */
   const removedIds = new Set<string>();
-  let lastTask: Promise<unknown> = Promise.resolve();
-
-  /** Serializes tasks, because each write reads an index and then replaces it. */
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task);
-    lastTask = Promise.allSettled([result]);
-    return result;
-  }
+  /** Each write reads an index and then replaces it, so writes must not overlap. */
+  const queue = new SerialQueue();
 
   /** Runs outside the queue, so that a long purge never delays a turn. */
   async function purge(deletions: PendingDeletion[]): Promise<void> {
     for (const deletion of deletions) {
       await purgeDeletion(device, deletion);
-      await enqueue(() => clearPendingDeletion(store, deletion));
+      await queue.run(() => clearPendingDeletion(store, deletion));
     }
   }
 
   return {
     writeTurns: (conversation, changes) =>
-      enqueue(async () => {
+      queue.run(async () => {
         if (!removedIds.has(conversation.id)) {
           await writeTurns(device, conversation, changes);
         }
       }),
 
     createRecordingPath: ({id}, speaker) =>
-      enqueue(async () => {
+      queue.run(async () => {
         recordingIds.add(id);
         await fileSystem.createDirectory(getRecordingDirectory(id));
         return `${getRecordingPathPrefix(id, speaker)}${device.createUuid()}.wav`;
       }),
 
     removeSpeakerAudio: (conversation, speaker) =>
-      enqueue(() => removeSpeakerAudio(device, conversation, speaker)),
+      queue.run(() => removeSpeakerAudio(device, conversation, speaker)),
 
     getAudioUsage: conversation =>
-      enqueue(async () => {
+      queue.run(async () => {
         const transcript = await readUnfinishedTranscript(device, conversation);
         return transcript.audioUsage;
       }),
 
     saveConversation: (conversation, options) =>
-      enqueue(async () => {
+      queue.run(async () => {
         if (removedIds.has(conversation.id)) {
           throw new Error(`conversation "${conversation.id}" was deleted`);
         }
@@ -97,7 +92,7 @@ export function createConversationRepository(
       }),
 
     async removeConversation(conversation) {
-      const deletions = await enqueue(async () => {
+      const deletions = await queue.run(async () => {
         const committed = await commitDeletion(store, conversation);
         if (committed.length > 0) {
           removedIds.add(conversation.id);
@@ -113,34 +108,34 @@ export function createConversationRepository(
     },
 
     async removeSavedConversations(ownerId) {
-      const deletions = await enqueue(() =>
+      const deletions = await queue.run(() =>
         commitDeletionOfAll(store, ownerId),
       );
       await purge(deletions).catch(deferToCleanUp);
     },
 
     renameConversation: (conversation, title) =>
-      enqueue(() => renameConversation(device, conversation, title)),
+      queue.run(() => renameConversation(device, conversation, title)),
 
-    getHistoryTotals: ownerId => enqueue(() => readTotals(store, ownerId)),
+    getHistoryTotals: ownerId => queue.run(() => readTotals(store, ownerId)),
 
     listSavedConversations: (ownerId, query, cursor) =>
-      enqueue(() => listSavedConversations(device, ownerId, query, cursor)),
+      queue.run(() => listSavedConversations(device, ownerId, query, cursor)),
 
     readSavedTranscript: (ownerId, conversationId) =>
-      enqueue(() => readSavedTranscript(device, ownerId, conversationId)),
+      queue.run(() => readSavedTranscript(device, ownerId, conversationId)),
 
     listUnfinishedConversations: ownerId =>
-      enqueue(() => listUnfinished(store, ownerId)),
+      queue.run(() => listUnfinished(store, ownerId)),
 
     readUnfinishedTranscript: conversation =>
-      enqueue(() => readUnfinishedTranscript(device, conversation)),
+      queue.run(() => readUnfinishedTranscript(device, conversation)),
 
     async cleanUp(isSessionRunning) {
       // The steps are independent: one that fails is repeated at the next launch.
       await Promise.allSettled([
         // Queued with `createRecordingPath`, so that no recording is open meanwhile.
-        enqueue(async () => {
+        queue.run(async () => {
           if (recordingIds.size === 0) {
             await fileSystem.removeRecognizerTemporaryFiles();
           }

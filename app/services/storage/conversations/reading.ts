@@ -1,8 +1,10 @@
+import {getLanguage} from '../../../../contract/languages';
 import type {Conversation} from '../../../types/conversation';
 import type {
   HistoryBatch,
   HistoryCursor,
   HistoryItem,
+  HistoryQuery,
   Transcript,
 } from '../../../types/history';
 import {foldQuery, foldText} from '../../../utils/textSearch';
@@ -24,10 +26,10 @@ const SEARCH_BATCH_SIZE = 50;
 export async function listSavedConversations(
   {keyValueStore: store}: StorageDevice,
   ownerId: string,
-  query: string,
+  query: HistoryQuery,
   cursor: HistoryCursor | null,
 ): Promise<HistoryBatch> {
-  const foldedQuery = foldQuery(query);
+  const foldedQuery = foldQuery(query.text);
   const {entries, nextCursor, isIncomplete} = await readSavedEntries(
     store,
     ownerId,
@@ -47,12 +49,18 @@ export async function listSavedConversations(
 
   const records = results.flatMap(result => result.value ?? []);
   const matches = await findTurnMatches(store, records, foldedQuery);
-  const hasMatchingTitle = ({summary}: HistoryItem) =>
-    foldText(summary?.conversation.title ?? '').includes(foldedQuery);
+  const isHeadingMatch = ({title, langA, langB}: Conversation) =>
+    foldText(title ?? '').includes(foldedQuery) ||
+    [langA, langB].some(tag =>
+      query.languageCodes.includes(getLanguage(tag).code),
+    );
   return {
     items: items
       .map(item => ({...item, match: matches.get(item.id) ?? null}))
-      .filter(item => item.match || hasMatchingTitle(item)),
+      .filter(
+        ({match, summary}) =>
+          match || (summary && isHeadingMatch(summary.conversation)),
+      ),
     nextCursor,
     isIncomplete: isIncomplete || records.length < entries.length,
   };

@@ -1,0 +1,60 @@
+import {useInterfaceLanguage} from '../context/LanguageContext';
+import type {Conversation, Speaker} from '../types/conversation';
+import {getDayStart} from '../utils/calendarDays';
+import {getListenerLanguage, getSpeakerLanguage} from '../utils/speakers';
+import {useAppTranslation} from './useAppTranslation';
+import {useFormatters} from './useFormatters';
+
+const DATE_FORMATS = {
+  time: {hour: 'numeric', minute: '2-digit'},
+  dayOfThisYear: {weekday: 'short', month: 'long', day: 'numeric'},
+  dayOfOtherYear: {year: 'numeric', month: 'long', day: 'numeric'},
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export const FIELD_SEPARATOR = ' · ';
+
+/** Formats the fields of a stored conversation in the interface language. */
+export function useHistoryFormatters() {
+  const {code} = useInterfaceLanguage();
+  const t = useAppTranslation('history');
+  const formatters = useFormatters();
+
+  function formatDate(time: number, format: keyof typeof DATE_FORMATS): string {
+    const locale = `${code}-u-nu-latn`;
+    return new Intl.DateTimeFormat(locale, DATE_FORMATS[format]).format(time);
+  }
+
+  function formatDay(time: number, now = Date.now()): string {
+    if (getDayStart(time) === getDayStart(now)) {
+      return t('today');
+    }
+    if (getDayStart(time) === getDayStart(now, -1)) {
+      return t('yesterday');
+    }
+    return new Date(time).getFullYear() === new Date(now).getFullYear()
+      ? formatDate(time, 'dayOfThisYear')
+      : formatDate(time, 'dayOfOtherYear');
+  }
+
+  return {
+    ...formatters,
+    formatDay,
+    formatTime: (time: number) => formatDate(time, 'time'),
+    formatDayAndTime: (time: number) =>
+      t('dayAndTime', {day: formatDay(time), time: formatDate(time, 'time')}),
+    formatConversationDuration: ({startedAt, endedAt}: Conversation) =>
+      formatters.formatDuration((endedAt ?? startedAt) - startedAt),
+    /** The owner's language comes first. */
+    formatLanguages: (conversation: Conversation) =>
+      [getSpeakerLanguage, getListenerLanguage]
+        .map(getTag => getTag(conversation, conversation.ownerSpeaker))
+        .map(formatters.formatLanguageName)
+        .join(FIELD_SEPARATOR),
+    formatSpeaker({ownerSpeaker}: Conversation, speaker: Speaker): string {
+      if (speaker === 'A') {
+        return t('speaker.staff');
+      }
+      return t(ownerSpeaker === 'B' ? 'speaker.you' : 'speaker.visitor');
+    },
+  };
+}
