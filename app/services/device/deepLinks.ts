@@ -1,0 +1,12 @@
+import {Linking} from 'react-native';
+import type {DeepLinks} from '../interfaces/device';
+
+export const deepLinks: DeepLinks = {
+  getInitialUrl: () => Linking.getInitialURL(),
+  subscribe(listener) {
+    const subscription = Linking.addEventListener('url', event =>
+      listener(event.url),
+    );
+    return () => subscription.remove();
+  },
+};
