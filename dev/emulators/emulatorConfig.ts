@@ -12,6 +12,17 @@ export const EMULATOR_PORTS = {
   functions: functions.port,
 };
 
+export const CALLABLE_NAMES = [
+  'translate',
+  'synthesize',
+  'createRoom',
+  'getRoomJoinOptions',
+  'joinRoom',
+  'sendRoomMessage',
+  'updateHeartbeat',
+  'closeRoom',
+];
+
 export function getCallableUrl(name: string): string {
   return `http://${EMULATOR_HOST}:${EMULATOR_PORTS.functions}/${PROJECT_ID}/${REGION}/${name}`;
 }

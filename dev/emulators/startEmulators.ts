@@ -8,12 +8,14 @@ import type {Readable} from 'node:stream';
 import {seedEmulators} from '../seed/seedEmulators';
 import {createRunDirectory, type ProviderKind} from './createRunDirectory';
 import {
+  CALLABLE_NAMES,
   EMULATOR_HOST,
   EMULATOR_PORTS,
   getCallableUrl,
   PROJECT_ID,
 } from './emulatorConfig';
 import {requireCommand, requireFreePort} from './prerequisites';
+import {scheduleExpireRooms} from './scheduleExpireRooms';
 
 export interface EmulatorOptions {
   /** `cloud` runs the production entry point with the developer's Google credentials. */
@@ -25,17 +27,6 @@ export interface EmulatorOptions {
 export interface Emulators {
   stop(): Promise<void>;
 }
-
-const CALLABLE_NAMES = [
-  'translate',
-  'synthesize',
-  'createRoom',
-  'getRoomJoinOptions',
-  'joinRoom',
-  'sendRoomMessage',
-  'updateHeartbeat',
-  'closeRoom',
-];
 
 async function checkPrerequisites(providers: ProviderKind, host: string) {
   if (providers === 'cloud' && !process.env.GOOGLE_CLOUD_QUOTA_PROJECT) {
@@ -131,8 +122,10 @@ export async function startEmulators({
     await stopProcess(child);
     throw error;
   }
+  const stopSchedule = scheduleExpireRooms();
   return {
     async stop() {
+      stopSchedule();
       await stopProcess(child);
       process.off('exit', interruptChild);
       await rm(runDirectory, {recursive: true, force: true});

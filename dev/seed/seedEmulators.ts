@@ -1,4 +1,3 @@
-import {deleteApp} from 'firebase-admin/app';
 import {
   ACCOUNTS,
   DEV_PASSWORD,
@@ -8,7 +7,7 @@ import {
 import {getAdmin} from './admin';
 
 export async function seedEmulators(): Promise<void> {
-  const {app, auth, firestore} = getAdmin();
+  const {auth, firestore} = getAdmin();
   await Promise.all([
     ...Object.values<SeedAccount>(ACCOUNTS).map(({uid, email, isDisabled}) =>
       auth.createUser({
@@ -22,5 +21,4 @@ export async function seedEmulators(): Promise<void> {
       firestore.doc(`institutions/${id}`).set(record),
     ),
   ]);
-  await deleteApp(app);
 }

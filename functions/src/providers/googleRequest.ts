@@ -20,8 +20,9 @@ export function getClientOptions({clientOptions}: GoogleProviderOptions) {
 export async function sendGoogleRequest<Response>(
   methodName: string,
   {timeoutMs = DEFAULT_TIMEOUT_MS}: GoogleProviderOptions,
-  send: (callOptions: {timeout: number; retry: null}) => Promise<Response>,
+  send: (callOptions: {retry: null}) => Promise<Response>,
 ): Promise<Response> {
+  // The clients' REST transport ignores their own `timeout` option.
   let timer: NodeJS.Timeout | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(
@@ -30,7 +31,7 @@ export async function sendGoogleRequest<Response>(
       new ProviderError(`${methodName} timed out after ${timeoutMs} ms`),
     );
   });
-  const response = send({timeout: timeoutMs, retry: null}).catch(
+  const response = send({retry: null}).catch(
     (error: {code?: number | string}) => {
       throw new ProviderError(`${methodName} failed with code ${error.code}`);
     },

@@ -1,3 +1,4 @@
+import type * as SpeechModule from '@google-cloud/text-to-speech';
 import {
   getClientOptions,
   sendGoogleRequest,
@@ -14,10 +15,12 @@ export const MAX_CHUNK_BYTE_COUNT = 500;
 export function createGoogleSpeechProvider(
   options: GoogleProviderOptions = {},
 ): SpeechProvider {
-  // Imported on first use, so that the other functions start without it.
+  // Loaded on first use, so that the other functions start without it.
   const getClient = memoizeAsync(async () => {
-    const {v1} = await import('@google-cloud/text-to-speech');
-    return new v1.TextToSpeechClient(getClientOptions(options));
+    const {v1}: typeof SpeechModule = require('@google-cloud/text-to-speech');
+    const client = new v1.TextToSpeechClient(getClientOptions(options));
+    await client.initialize();
+    return client;
   });
 
   const getVoiceCodes = memoizeAsync(async () => {

@@ -1,3 +1,4 @@
+import type * as TranslationModule from '@google-cloud/translate';
 import {
   getClientOptions,
   sendGoogleRequest,
@@ -11,9 +12,9 @@ export function createGoogleTranslationProvider(
   getProjectId: () => string,
   options: GoogleProviderOptions = {},
 ): TranslationProvider {
-  // Imported on first use, so that the other functions start without it.
+  // Loaded on first use, so that the other functions start without it.
   const getClient = memoizeAsync(async () => {
-    const {v3} = await import('@google-cloud/translate');
+    const {v3}: typeof TranslationModule = require('@google-cloud/translate');
     const client = new v3.TranslationServiceClient(getClientOptions(options));
     await client.initialize();
     return client;

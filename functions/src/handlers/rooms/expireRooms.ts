@@ -51,7 +51,7 @@ async function endIfOverdue(document: RoomDocument, time: number) {
 export async function expireRooms({
   firestore,
   getTime,
-}: Dependencies): Promise<void> {
+}: Pick<Dependencies, 'firestore' | 'getTime'>): Promise<void> {
   const rooms = getRooms(firestore);
   const time = getTime();
 
