@@ -47,7 +47,10 @@ export const test = baseTest.extend<Fixtures>({
       return phone;
     });
 
-    await Promise.all(contexts.map(context => context.close()));
+    for (const context of contexts) {
+      await context.unrouteAll({behavior: 'ignoreErrors'});
+      await context.close();
+    }
     expect(pageErrors).toEqual([]);
   },
 

@@ -1,7 +1,11 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 import type {Speaker} from '../../../app/types/conversation';
+import {TEXT_LAG_MS} from '../../../dev/fakes/recognitionScript';
 import {ACCOUNTS, DEV_PASSWORD} from '../../../dev/seed/accounts';
 import {createRemoteControls, type RemoteControls} from './remoteControls';
+
+const SPEECH_DURATION_MS = 400;
+const RELEASE_DELAY_MS = 100;
 
 export interface Credentials {
   email: string;
@@ -56,6 +60,16 @@ export class Phone {
     await expect(this.getButton('Start')).toBeVisible();
   }
 
+  /** `languageName` is the language's English name. */
+  async pickLanguage(
+    picker: 'My language' | 'Visitor language',
+    languageName: string,
+  ): Promise<void> {
+    await this.page.getByRole('button', {name: picker}).click();
+    await this.page.getByRole('radio', {name: languageName}).click();
+    await expect(this.getButton(`${picker}: ${languageName}`)).toBeVisible();
+  }
+
   async startSession(): Promise<void> {
     await this.getButton('Start').click();
     await expect(this.getMic('A')).toBeEnabled();
@@ -78,12 +92,11 @@ export class Phone {
 
   /** Says `text` as one sentence in hold mode. It does not wait for the translation. */
   async speak(speaker: Speaker, text: string): Promise<void> {
-    // A single result cannot be split into two sentences by a stalled page.
     await this.controls.queueRecognitionResults([
-      {delayMs: 600, text, isFinal: true},
+      {delayMs: SPEECH_DURATION_MS + TEXT_LAG_MS, text, isFinal: true},
     ]);
     await this.pressMic(speaker);
-    await expect(this.getPane(speaker)).toContainText(text);
+    await this.page.waitForTimeout(SPEECH_DURATION_MS + RELEASE_DELAY_MS);
     await this.releaseMic();
   }
 

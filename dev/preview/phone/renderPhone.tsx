@@ -5,6 +5,7 @@ import {createFakeDevice} from '../../fakes/createFakeDevice';
 import {createDevServices} from './createDevServices';
 import {emulateFontScale} from './emulateFontScale';
 import {emulateLayoutDirection} from './emulateLayoutDirection';
+import {emulatePressTiming} from './emulatePressTiming';
 
 /** Removes the parameter, because a relaunch does not repeat the link that launched the app. */
 function takeLinkParameter(): string | null {
@@ -25,6 +26,7 @@ export function renderPhone(root: Root): void {
   document.body.classList.toggle('framed', window.frameElement !== null);
   emulateFontScale(device.deviceState.select(({fontScale}) => fontScale));
   emulateLayoutDirection();
+  emulatePressTiming();
 
   root.render(<App services={createDevServices(device.services, deviceId)} />);
 }
