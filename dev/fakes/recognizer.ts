@@ -23,8 +23,15 @@ interface RecognizerOptions {
   getDefaultScript(locale: string): Promise<RecognitionScript>;
 }
 
-function sleep(delayMs: number): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, delayMs));
+function scheduleResult(
+  {timeMs, text, isFinal}: TimedResult,
+  request: RecognitionRequest,
+) {
+  let timer: ReturnType<typeof setTimeout>;
+  const completion = new Promise<void>(resolve => {
+    timer = setTimeout(resolve, timeMs);
+  }).then(() => request.onResult({text, isFinal}));
+  return {completion, cancel: () => clearTimeout(timer)};
 }
 
 /** Emits the events of `script` until `stopped` resolves. Returns what the mic heard. */
@@ -36,32 +43,28 @@ async function playScript(
   request.onStart();
   const startTime = performance.now();
   const getElapsedMs = () => performance.now() - startTime;
-  const emitResult = ({text, isFinal}: TimedResult) =>
-    request.onResult({text, isFinal});
 
   const allSegments = getSpeechSegments(results);
   const levelTimer = setInterval(() => {
     const level = getSpeechLevel(allSegments, getElapsedMs());
     request.onInputLevel(Math.max(AMBIENT_LEVEL, level));
   }, INPUT_LEVEL_INTERVAL_MS);
-  const resultTimers = results.map(result =>
-    setTimeout(() => emitResult(result), result.timeMs),
-  );
+  const deliveries = results.map(result => scheduleResult(result, request));
 
   await stopped;
   const durationMs = getElapsedMs();
   clearInterval(levelTimer);
 
-  const heardResults =
-    finalText === undefined
-      ? results.filter(({timeMs}) => timeMs <= durationMs + TEXT_LAG_MS)
-      : results;
+  let heardResults = results;
   if (finalText === undefined) {
-    await sleep((heardResults.at(-1)?.timeMs ?? 0) - durationMs + 1);
+    heardResults = results.filter(
+      ({timeMs}) => timeMs <= durationMs + TEXT_LAG_MS,
+    );
+    await deliveries[heardResults.length - 1]?.completion;
   } else {
     request.onResult({text: finalText, isFinal: true});
   }
-  resultTimers.forEach(clearTimeout);
+  deliveries.forEach(({cancel}) => cancel());
 
   return {
     durationMs,
