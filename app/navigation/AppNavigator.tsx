@@ -2,21 +2,27 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {CloseRoomSheet} from '../components/rooms/CloseRoomSheet';
 import {useInterfaceLanguage} from '../context/LanguageContext';
 import {useTheme} from '../context/ThemeContext';
 import {useReduceMotion} from '../hooks/useReduceMotion';
 import {useAppSelector} from '../redux/hooks';
 import {selectOwnerId} from '../redux/selectors';
 import {ComposeScreen} from '../screens/ComposeScreen';
+import {GuestLanguageScreen} from '../screens/GuestLanguageScreen';
 import {HistoryDetailScreen} from '../screens/HistoryDetailScreen';
 import {HistoryScreen} from '../screens/HistoryScreen';
 import {HomeScreen} from '../screens/HomeScreen';
+import {HostRoomScreen} from '../screens/HostRoomScreen';
+import {JoinRoomScreen} from '../screens/JoinRoomScreen';
 import {SessionScreen} from '../screens/SessionScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
 import {SignInScreen} from '../screens/SignInScreen';
 import type {RootStackParamList} from './types';
+import {useDeepLinks} from './useDeepLinks';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -26,10 +32,14 @@ export function AppNavigator() {
   const isMotionReduced = useReduceMotion();
   const isStaff = useAppSelector(state => state.account.staff !== null);
   const ownerId = useAppSelector(selectOwnerId);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const {initialState, confirmation} = useDeepLinks(navigationRef);
   const baseTheme = theme.isDark ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
+      ref={navigationRef}
+      initialState={initialState}
       direction={direction}
       documentTitle={{enabled: false}}
       theme={{
@@ -45,6 +55,7 @@ export function AppNavigator() {
           <Stack.Group>
             <Stack.Screen name="Home" component={HomeScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="HostRoom" component={HostRoomScreen} />
           </Stack.Group>
         ) : (
           <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -55,8 +66,11 @@ export function AppNavigator() {
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="HistoryDetail" component={HistoryDetailScreen} />
           <Stack.Screen name="Compose" component={ComposeScreen} />
+          <Stack.Screen name="JoinRoom" component={JoinRoomScreen} />
+          <Stack.Screen name="GuestLanguage" component={GuestLanguageScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      {confirmation && <CloseRoomSheet {...confirmation} />}
     </NavigationContainer>
   );
 }

@@ -6,6 +6,7 @@ import {ToastHost} from '../components/common/ToastHost';
 import {useTheme} from '../context/ThemeContext';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {selectDisplayLanguage} from '../redux/selectors';
+import {subscribeToDeepLinks} from '../redux/thunks/deepLinkThunks';
 import {cleanUpStorage} from '../redux/thunks/historyThunks';
 import {restoreState, subscribeToServices} from '../redux/thunks/launchThunks';
 import {suspendSession} from '../redux/thunks/sessionThunks';
@@ -16,6 +17,8 @@ export function AppRoot() {
   const backgroundColor = useTheme().background;
   const isRestored = useAppSelector(state => state.account.isRestored);
   const displayLanguage = useAppSelector(selectDisplayLanguage);
+
+  useEffect(() => dispatch(subscribeToDeepLinks()), [dispatch]);
 
   useEffect(() => {
     if (!isRestored) {

@@ -1,5 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Speaker} from '../types/conversation';
+import type {JoinableRoom} from '../types/rooms';
 import type {SessionOptions} from '../types/session';
 
 export type RootStackParamList = {
@@ -13,6 +14,7 @@ export type RootStackParamList = {
   HistoryDetail: {conversationId: string; turnId?: string};
   HostRoom: undefined;
   JoinRoom: {code?: string} | undefined;
+  GuestLanguage: JoinableRoom;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

@@ -5,6 +5,7 @@ import {deviceStateChanged} from '../slices/deviceSlice';
 import {settingsChanged} from '../slices/settingsSlice';
 import type {AppThunk} from '../thunkTypes';
 import {signOut, verifyAccount} from './accountThunks';
+import {readLaunchLink} from './deepLinkThunks';
 
 function readSystemLanguage(): AppThunk {
   return (dispatch, _getState, {services}) => {
@@ -21,6 +22,7 @@ export function restoreState(): AppThunk<Promise<void>> {
     const [settings, account] = await Promise.all([
       services.preferences.readSettings(),
       services.preferences.readStaffAccount(),
+      dispatch(readLaunchLink()),
     ]);
     dispatch(readSystemLanguage());
     dispatch(settingsChanged(settings));

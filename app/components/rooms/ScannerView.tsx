@@ -1,0 +1,115 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {useServices} from '../../context/ServicesContext';
+import {useAppTranslation} from '../../hooks/useAppTranslation';
+import {useScanFilter} from '../../hooks/useScanFilter';
+import type {QrScannerProps} from '../../services/interfaces/device';
+import {FIXED_COLORS} from '../../theme/colors';
+import {RADII} from '../../theme/metrics';
+import {COMPACT_FONT_SCALE} from '../../theme/typography';
+import {AppText} from '../common/AppText';
+
+const MIN_HEIGHT = 168;
+const MAX_FRAME_SIZE = 216;
+/** The height that the caption and the margins take from the frame. */
+const CAPTION_SPACE = 88;
+const FRAME_CORNERS =
+  'M2 22V14A12 12 0 0 1 14 2h8M78 2h8a12 12 0 0 1 12 12v8M98 78v8a12 12 0 0 1-12 12h-8M22 98h-8A12 12 0 0 1 2 86v-8';
+
+interface ScannerViewProps extends QrScannerProps {
+  /** False until the camera permission is known to be granted. */
+  isPermitted: boolean;
+  /** Lets the view give up its height to the keyboard. */
+  isCollapsible: boolean;
+}
+
+/** The camera preview with its aiming frame. `onScan` is called once for a code that stays in view. */
+export function ScannerView({
+  isActive,
+  isPermitted,
+  isCollapsible,
+  onScan,
+  onUnavailable,
+}: ScannerViewProps) {
+  const t = useAppTranslation('rooms');
+  const {QrScanner} = useServices();
+  const [height, setHeight] = useState(MIN_HEIGHT);
+  const isCollapsed = isCollapsible && height < MIN_HEIGHT;
+  const isScanning = isActive && !isCollapsed;
+  const handleFrame = useScanFilter(isScanning, onScan);
+  const frameSize = Math.min(
+    MAX_FRAME_SIZE,
+    Math.max(height, MIN_HEIGHT) - CAPTION_SPACE,
+  );
+
+  return (
+    <View
+      aria-hidden={isCollapsed}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[
+        styles.scanner,
+        !isCollapsible && styles.expanded,
+        isCollapsed && styles.collapsed,
+      ]}>
+      {isPermitted && (
+        <QrScanner
+          isActive={isScanning}
+          onScan={handleFrame}
+          onUnavailable={onUnavailable}
+        />
+      )}
+      <View style={styles.overlay}>
+        <Svg
+          aria-hidden
+          width={frameSize}
+          height={frameSize}
+          viewBox="0 0 100 100">
+          <Path
+            d={FRAME_CORNERS}
+            fill="none"
+            stroke={FIXED_COLORS.white}
+            strokeWidth={450 / frameSize}
+            strokeLinecap="round"
+          />
+        </Svg>
+        <View style={styles.caption}>
+          <AppText
+            variant="label"
+            isCentered
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.captionText}>
+            {t('join.aim')}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scanner: {
+    flexGrow: 1,
+    maxHeight: 420,
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    backgroundColor: FIXED_COLORS.ink,
+  },
+  expanded: {minHeight: MIN_HEIGHT},
+  collapsed: {opacity: 0},
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+  },
+  // The opaque background keeps the caption readable over any camera image.
+  caption: {
+    paddingHorizontal: 12,
+    paddingVertical: 5,
+    borderRadius: RADII.input,
+    backgroundColor: FIXED_COLORS.ink,
+  },
+  captionText: {color: FIXED_COLORS.white},
+});

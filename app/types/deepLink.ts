@@ -1,0 +1,5 @@
+export type DeepLink =
+  | {kind: 'translate'}
+  | {kind: 'join'}
+  | {kind: 'room'; code: string}
+  | {kind: 'malformed'};
