@@ -1,16 +1,21 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {useInterfaceLanguage} from '../context/LanguageContext';
 import {useServices} from '../context/ServicesContext';
 import {useAppSelector} from '../redux/hooks';
+import {selectCanAnnounce} from '../redux/selectors';
 
-/** Has the screen reader speak `message` when it appears or changes. iOS has no live regions. */
+/** Has the screen reader speak `message` once when it appears or changes. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
   const {screenReader} = useServices();
   const {tag} = useInterfaceLanguage();
-  const isEnabled = useAppSelector(state => state.device.isScreenReaderEnabled);
+  const canAnnounce = useAppSelector(selectCanAnnounce);
+  const lastMessage = useRef<string>(undefined);
   useEffect(() => {
-    if (isEnabled && message) {
-      screenReader.announce(message, tag);
+    if (canAnnounce && message !== lastMessage.current) {
+      lastMessage.current = message;
+      if (message) {
+        screenReader.announce(message, tag);
+      }
     }
-  }, [isEnabled, message, screenReader, tag]);
+  }, [canAnnounce, message, screenReader, tag]);
 }

@@ -4,15 +4,15 @@ import {getLanguage} from '../../contract/languages';
 import {useServices} from '../context/ServicesContext';
 import type {SessionView} from '../context/SessionContext';
 import {useAppSelector} from '../redux/hooks';
+import {selectCanAnnounce} from '../redux/selectors';
 import {getListenerLanguage} from '../utils/speakers';
 
-/** Announces each translation once, in its reader's language. An open mic would transcribe it, so it waits. */
+/** Announces each translation once, in its reader's language. */
 export function useTurnAnnouncements(view: SessionView): void {
   const {screenReader} = useServices();
   const {t} = useTranslation('session');
-  const isEnabled = useAppSelector(state => state.device.isScreenReaderEnabled);
   const turns = useAppSelector(state =>
-    isEnabled && !state.session.mic ? state.session.turns : null,
+    selectCanAnnounce(state) ? state.session.turns : null,
   );
   const announcedTexts = useRef(new Map<string, string>());
 

@@ -40,3 +40,8 @@ export const selectOnePhoneSessionOptions = createSelector(
       room: null,
     },
 );
+
+/** Announcements wait while a mic is open, because the recognizer would transcribe them. */
+export function selectCanAnnounce({device, session}: RootState): boolean {
+  return device.isScreenReaderEnabled && session.mic === null;
+}

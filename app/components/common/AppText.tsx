@@ -1,4 +1,4 @@
-import {Platform, StyleSheet, Text, type TextProps} from 'react-native';
+import {StyleSheet, Text, type TextProps} from 'react-native';
 import {getLanguage} from '../../../contract/languages';
 import {useInterfaceLanguage} from '../../context/LanguageContext';
 import {useTheme} from '../../context/ThemeContext';
@@ -51,7 +51,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  // iOS aligns `auto` by the phone's language, and mirrors `left` in a right-to-left layout.
-  startAligned: {flexShrink: 1, textAlign: Platform.select({ios: 'left'})},
+  // Both platforms mirror `left` in a right-to-left layout. On iOS, `auto` follows the phone's language.
+  startAligned: {flexShrink: 1, textAlign: 'left'},
   centered: {flexShrink: 1, textAlign: 'center'},
 });

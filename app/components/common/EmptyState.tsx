@@ -28,7 +28,11 @@ export function EmptyState({
         style={[styles.circle, {backgroundColor: useTheme().tones[tone].tint}]}>
         <Icon name={icon} size={52} color={tone} />
       </View>
-      <AppText role="heading" variant="title" isCentered>
+      <AppText
+        role="heading"
+        variant="title"
+        isCentered
+        maxFontSizeMultiplier={1.4}>
         {title}
       </AppText>
       {message ? (

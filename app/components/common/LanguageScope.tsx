@@ -18,14 +18,9 @@ export function LanguageScope({
 }: LanguageScopeProps) {
   const language = useMemo(() => getLanguage(tag), [tag]);
   const {direction} = language;
-  const languageAttributes = {dir: direction, lang: language.code};
   return (
     <LanguageContext value={language}>
-      <View
-        {...viewProps}
-        {...languageAttributes}
-        style={[{direction}, style]}
-      />
+      <View {...viewProps} style={[{direction}, style]} />
     </LanguageContext>
   );
 }
