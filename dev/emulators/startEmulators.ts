@@ -22,6 +22,8 @@ export interface EmulatorOptions {
   providers?: ProviderKind;
   /** This computer's LAN address, for a physical iPhone. The emulators then listen on all interfaces. */
   lanHost?: string;
+  /** Leaves each function's process to start on its first call, to measure that. */
+  keepsFunctionsCold?: boolean;
 }
 
 export interface Emulators {
@@ -98,10 +100,11 @@ async function stopProcess(child: ChildProcess): Promise<void> {
   }
 }
 
-/** Run from the repository root. Resolves once the emulators are seeded and every callable has started. */
+/** Run from the repository root. Resolves once the emulators are seeded and accept calls. */
 export async function startEmulators({
   providers = 'fake',
   lanHost,
+  keepsFunctionsCold = false,
 }: EmulatorOptions = {}): Promise<Emulators> {
   const host = lanHost ? '0.0.0.0' : EMULATOR_HOST;
   await checkPrerequisites(providers, host);
@@ -115,7 +118,7 @@ export async function startEmulators({
   try {
     await waitUntilReady(child.stdout, logPath);
     await seedEmulators();
-    for (const name of CALLABLE_NAMES) {
+    for (const name of keepsFunctionsCold ? [] : CALLABLE_NAMES) {
       await startFunctionProcess(name, logPath);
     }
   } catch (error) {

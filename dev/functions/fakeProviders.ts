@@ -15,6 +15,8 @@ import {
 } from './providerControls';
 import {loadEspeak, synthesizeWav, TONE_WAV} from './speechAudio';
 
+type Method = 'translate' | 'synthesize';
+
 const callerUidStorage = new AsyncLocalStorage<string>();
 
 /** Lets the fake providers see the caller's uid, which real providers are not given. */
@@ -27,7 +29,7 @@ export function exposeCaller<Response>(
 
 /** Counts the call, and returns the controls that apply to its caller. */
 async function recordCall(
-  method: 'translate' | 'synthesize',
+  method: Method,
   text: string,
 ): Promise<Partial<ProviderControls>> {
   const firestore = getFirestore();
@@ -48,22 +50,29 @@ async function recordCall(
   return {...sharedControls.data(), ...callerControls.data()};
 }
 
-async function simulateProvider(delayMs = 0, shouldFail = false) {
-  await sleep(delayMs);
-  if (shouldFail) {
-    throw new ProviderError('the fake provider is set to fail');
+/** Applies the caller's delay and failure. The delay includes the time spent reading the controls. */
+async function simulateCall(method: Method, text: string) {
+  const startTime = performance.now();
+  const controls = await recordCall(method, text);
+  const [delayMs = 0, shouldFail] =
+    method === 'translate'
+      ? [controls.translateDelayMs, controls.shouldFailTranslate]
+      : [controls.synthesizeDelayMs, controls.shouldFailSynthesize];
+  const remainingMs = delayMs - (performance.now() - startTime);
+  if (remainingMs > 0) {
+    await sleep(remainingMs);
   }
+  if (shouldFail) {
+    throw new ProviderError(`the fake provider is set to fail ${method}`);
+  }
+  return controls;
 }
 
 export const fakeProviders: Providers = {
   translation: {
     async warmUp() {},
     async translate(text, source, target) {
-      const controls = await recordCall('translate', text);
-      await simulateProvider(
-        controls.translateDelayMs,
-        controls.shouldFailTranslate,
-      );
+      await simulateCall('translate', text);
       return translatePhrase(text, source.code, target.code);
     },
   },
@@ -73,11 +82,7 @@ export const fakeProviders: Providers = {
     },
     hasVoice: async () => true,
     async synthesize(text, voiceCode) {
-      const controls = await recordCall('synthesize', text);
-      await simulateProvider(
-        controls.synthesizeDelayMs,
-        controls.shouldFailSynthesize,
-      );
+      const controls = await simulateCall('synthesize', text);
       const content = controls.hasConstantAudio
         ? TONE_WAV
         : await synthesizeWav(text, voiceCode);
