@@ -33,6 +33,8 @@ export class Session {
   private readonly context: SessionContext;
   private subscriptions: Unsubscribe[] = [];
   private ending: Promise<void> | null = null;
+  /** True from the start of a suspension, which cannot fail. */
+  isSuspended = false;
 
   constructor(context: SessionContext, createPrefetcher: PrefetcherFactory) {
     const {conversation, services} = context;
@@ -107,7 +109,9 @@ export class Session {
 
   /** Stops the session and leaves its conversation `inProgress`. Never rejects. */
   async suspend(): Promise<void> {
-    await this.ending?.catch(ignoreError);
+    if (this.ending) {
+      await this.ending.catch(ignoreError);
+    }
     this.ending ??= this.runSuspend();
     await this.ending;
   }
@@ -139,10 +143,14 @@ export class Session {
 
   private async runSuspend(): Promise<void> {
     const {mic, writer} = this.parts;
-    await waitAtMost(mic.closeMic(), MIC_CLOSE_TIMEOUT_MS);
+    this.isSuspended = true;
+    // The phone's resources are released first, because the next session may start at once.
+    await Promise.all([
+      waitAtMost(mic.closeMic(), MIC_CLOSE_TIMEOUT_MS),
+      this.dispose(),
+    ]);
     await writer.flush().catch(ignoreError);
     await writer.close(async () => {});
-    await this.dispose();
   }
 
   private async finishOpenTurns(): Promise<void> {
@@ -159,8 +167,7 @@ export class Session {
     this.connection.dispose();
     room?.dispose();
     this.context.services.setKeepAwake(false);
-    await playback.pause('ended');
-    await speechCache.dispose();
+    await Promise.all([playback.pause('ended'), speechCache.dispose()]);
   }
 
   private getTurnCount(): number {

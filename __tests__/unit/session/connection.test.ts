@@ -89,6 +89,15 @@ test('a probe that hangs on the old link does not delay the new one', async () =
   expect(phone.getSession().connection).toBe('connected');
 });
 
+test('a phone that wrongly reports no link reconnects on the next probe', async () => {
+  const phone = await startTestSession();
+  phone.isNetworkConnected.set(false);
+
+  await advanceTime(1000);
+
+  expect(phone.getSession().connection).toBe('connected');
+});
+
 test('a refusal is not an outage', async () => {
   const phone = await startTestSession();
   phone.failNextTranslation();

@@ -206,3 +206,17 @@ test('a late response of an ended session does not reach the next one', async ()
   expect(phone.getTurns()).toEqual([]);
   expect(await phone.readUnfinishedTurns()).toEqual([]);
 });
+
+test('a session can start while the previous one is being suspended', async () => {
+  const phone = await startTestSession();
+  await phone.press('A');
+  phone.recognizer.emitResult('first conversation');
+
+  phone.dispatch(suspendSession());
+  await phone.start({langB: 'ko'});
+
+  expect(phone.getSession().conversation?.langB).toBe('ko');
+  expect(await phone.readUnfinishedTurns()).toMatchObject([
+    {sourceText: 'first conversation'},
+  ]);
+});

@@ -217,6 +217,29 @@ describe('prefetching', () => {
     expect(phone.interpretation.translate).not.toHaveBeenCalled();
   });
 
+  test('a speaker who pauses after every word costs at most 2.3 times their text', async () => {
+    const phone = await startTestSession();
+    const words = 'take one tablet with water after every meal'.split(' ');
+
+    for (let index = 0; index < 40; index++) {
+      await phone.press('A');
+      for (let count = 1; count <= words.length; count++) {
+        phone.recognizer.emitResult(
+          `${index} ${words.slice(0, count).join(' ')}`,
+        );
+        await advanceTime(600);
+      }
+      await phone.release('A');
+    }
+
+    const requestedTexts = phone.interpretation.translate.mock.calls.map(
+      ([{text}]) => text,
+    );
+    expect(requestedTexts.join('').length).toBeLessThan(
+      2.3 * phone.getSourceTexts().join('').length,
+    );
+  });
+
   test('a release requests the last partial at once', async () => {
     const phone = await startTestSession();
     phone.recognizer.endDelayMs = null;

@@ -24,14 +24,17 @@ export class ConnectionMonitor {
 
   constructor(private readonly options: ConnectionMonitorOptions) {}
 
+  /** The phone's report only speeds things up. It can be stale, so the probes do not depend on it. */
   setLink(hasLink: boolean): void {
-    const hadLink = this.hasLink;
+    if (hasLink === this.hasLink) {
+      return;
+    }
     this.hasLink = hasLink;
-    if (!hasLink) {
-      this.activeProbe = null;
-      this.reportOutage();
-    } else if (!hadLink) {
+    this.activeProbe = null;
+    if (hasLink) {
       this.retry();
+    } else {
+      this.reportOutage();
     }
   }
 
@@ -70,7 +73,7 @@ export class ConnectionMonitor {
 
   /** A second probe would reset the connection that the first is opening. */
   private async startProbe(): Promise<void> {
-    if (!this.hasLink || this.activeProbe || this.isDisposed) {
+    if (this.activeProbe || this.isDisposed) {
       return;
     }
     const probe = this.options.probe();

@@ -53,7 +53,7 @@ function createStopThunk(
 /** Does nothing while a session is running, so that no caller can discard a conversation. */
 export function startSession(options: SessionOptions): AppThunk {
   return (dispatch, getState, {services, sessionHolder}) => {
-    if (sessionHolder.session) {
+    if (sessionHolder.session && !sessionHolder.session.isSuspended) {
       return;
     }
     const {langA, langB, audioSaveAllowed, room} = options;
