@@ -12,9 +12,10 @@ const PHONE_CONTEXT: BrowserContextOptions = {
 };
 const SAFE_AREA_INSETS = {top: 47, bottom: 34};
 
-interface PhoneOptions extends BrowserContextOptions {
+export interface PhoneOptions extends BrowserContextOptions {
   /** A deep link that starts the app. */
   link?: string;
+  insets?: typeof SAFE_AREA_INSETS;
 }
 
 interface Fixtures {
@@ -30,22 +31,24 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
-    await provideFixture(async ({link, ...contextOptions} = {}) => {
-      const context = await browser.newContext({
-        ...PHONE_CONTEXT,
-        ...contextOptions,
-      });
-      contexts.push(context);
-      const page = await context.newPage();
-      page.on('pageerror', error => pageErrors.push(error));
-      const cdpSession = await context.newCDPSession(page);
-      await cdpSession.send('Emulation.setSafeAreaInsetsOverride', {
-        insets: SAFE_AREA_INSETS,
-      });
-      const phone = new Phone(page);
-      await phone.launch(link);
-      return phone;
-    });
+    await provideFixture(
+      async ({link, insets = SAFE_AREA_INSETS, ...contextOptions} = {}) => {
+        const context = await browser.newContext({
+          ...PHONE_CONTEXT,
+          ...contextOptions,
+        });
+        contexts.push(context);
+        const page = await context.newPage();
+        page.on('pageerror', error => pageErrors.push(error));
+        const cdpSession = await context.newCDPSession(page);
+        await cdpSession.send('Emulation.setSafeAreaInsetsOverride', {
+          insets,
+        });
+        const phone = new Phone(page);
+        await phone.launch(link);
+        return phone;
+      },
+    );
 
     for (const context of contexts) {
       await context.unrouteAll({behavior: 'ignoreErrors'});

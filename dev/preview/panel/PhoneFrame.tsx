@@ -42,7 +42,10 @@ export function PhoneFrame({
 
   return (
     <div style={{width: FRAME_WIDTH * scale, height: FRAME_HEIGHT * scale}}>
-      <div className="frame" data-highlighted={isHighlighted} style={{scale}}>
+      <div
+        className="frame"
+        data-highlighted={isHighlighted}
+        style={{transform: `scale(${scale})`}}>
         <iframe
           title={`Phone ${phoneNumber}`}
           src={getPhoneUrl(phoneNumber)}
