@@ -11,9 +11,9 @@ const FOLLOW_TOLERANCE = 32;
 
 /**
  * Keeps the newest content of a list in view until the reader scrolls back.
- * A last row that is taller than the list opens at its first line. `lastRowKey` changes with that row.
+ * The row at `rowIndex` opens at its first line when it is taller than the list. `rowKey` changes with that row.
  */
-export function useFollowNewest(rowCount: number, lastRowKey: string) {
+export function useFollowNewest(rowIndex: number | null, rowKey: string) {
   const listRef = useRef<FlashListRef<string>>(null);
   const [isFollowing, setIsFollowing] = useState(true);
   const metrics = useRef({
@@ -22,7 +22,7 @@ export function useFollowNewest(rowCount: number, lastRowKey: string) {
     contentHeight: 0,
     footerHeight: 0,
   }).current;
-  const anchor = useRef<'lastRow' | 'footer'>('lastRow');
+  const anchor = useRef<'row' | 'footer'>('row');
 
   const getTargetOffset = useCallback(() => {
     const endOffset = Math.max(0, metrics.contentHeight - metrics.listHeight);
@@ -30,9 +30,9 @@ export function useFollowNewest(rowCount: number, lastRowKey: string) {
       return endOffset;
     }
     const rowOffset =
-      rowCount > 0 ? listRef.current?.getLayout(rowCount - 1)?.y : 0;
+      rowIndex === null ? 0 : listRef.current?.getLayout(rowIndex)?.y;
     return Math.min(endOffset, rowOffset ?? endOffset);
-  }, [metrics, rowCount]);
+  }, [metrics, rowIndex]);
 
   const followNewest = useCallback(() => {
     if (isFollowing) {
@@ -44,18 +44,17 @@ export function useFollowNewest(rowCount: number, lastRowKey: string) {
   }, [getTargetOffset, isFollowing]);
 
   useEffect(() => {
-    anchor.current = 'lastRow';
-  }, [lastRowKey]);
+    anchor.current = 'row';
+  }, [rowKey]);
 
-  useEffect(followNewest, [followNewest, lastRowKey]);
+  useEffect(followNewest, [followNewest, rowKey]);
 
   return {
     isFollowing,
     resumeFollowing: useCallback(() => setIsFollowing(true), []),
     onFooterLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
       if (layout.height !== metrics.footerHeight) {
-        anchor.current =
-          layout.height > metrics.footerHeight ? 'footer' : 'lastRow';
+        anchor.current = layout.height > 0 ? 'footer' : 'row';
         metrics.footerHeight = layout.height;
         followNewest();
       }

@@ -4,6 +4,7 @@ import {deepLinkReducer} from './slices/deepLinkSlice';
 import {deviceReducer} from './slices/deviceSlice';
 import {historyReducer} from './slices/historySlice';
 import {hostedRoomReducer} from './slices/hostedRoomSlice';
+import {revisionReducer} from './slices/revisionSlice';
 import {sessionReducer} from './slices/sessionSlice';
 import {settingsReducer} from './slices/settingsSlice';
 
@@ -13,6 +14,7 @@ export const rootReducer = combineReducers({
   device: deviceReducer,
   history: historyReducer,
   hostedRoom: hostedRoomReducer,
+  revision: revisionReducer,
   session: sessionReducer,
   settings: settingsReducer,
 });

@@ -27,8 +27,12 @@ export function selectTurn(
   return state.session.turns.entities[turnId];
 }
 
-export function selectLastTurn(state: RootState): SessionTurn | undefined {
-  return selectTurn(state, selectTurnIds(state).at(-1) ?? '');
+/** The turn that the panes keep in view: one that was just revised, or else the last. */
+export function selectFocusedTurn(state: RootState): SessionTurn | undefined {
+  return (
+    selectTurn(state, state.revision.revisedTurnId ?? '') ??
+    selectTurn(state, selectTurnIds(state).at(-1) ?? '')
+  );
 }
 
 export function selectLastOwnTurnId(
@@ -38,13 +42,18 @@ export function selectLastOwnTurnId(
   return findLastTurnId(state, turn => turn.speaker === reader);
 }
 
-/** A pending turn does not count, so the sentence being read keeps its size until the next one is ready. */
-export function selectLastIncomingTurnId(
+/**
+ * The incoming turn that `reader` sees at the full subtitle size. A pending turn does not count,
+ * so the sentence being read keeps its size until the next one is ready.
+ */
+export function selectProminentTurnId(
   state: RootState,
   reader: Speaker,
 ): string | null {
-  return findLastTurnId(
-    state,
-    turn => turn.speaker !== reader && turn.translationStatus !== 'pending',
-  );
+  const isReadable = (turn: SessionTurn) =>
+    turn.speaker !== reader && turn.translationStatus !== 'pending';
+  const focusedTurn = selectFocusedTurn(state);
+  return focusedTurn && isReadable(focusedTurn)
+    ? focusedTurn.id
+    : findLastTurnId(state, isReadable);
 }

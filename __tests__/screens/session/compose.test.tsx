@@ -122,3 +122,15 @@ describe('editing "fifty" to "fifteen"', () => {
     expect(getPane('B').getByText(SPANISH.turn.edited)).toBeOnTheScreen();
   });
 });
+
+test('an edited earlier sentence becomes the prominent subtitle', async () => {
+  const services = await openSession();
+  await speakSentence(services, 'A', 'fifty');
+  await speakSentence(services, 'A', 'with food');
+
+  await pressButton('fifty');
+  await pressButton('Edit and resend');
+  await sendText('fifteen');
+
+  expect(screen.getByText('[es] fifteen')).toHaveStyle({fontSize: 28});
+});

@@ -34,8 +34,10 @@ export function AppText({
   return (
     <Text
       accessibilityLanguage={code}
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[
+        styles.text,
         TEXT_VARIANTS[variant],
         isCentered ? styles.centered : styles.startAligned,
         {
@@ -51,7 +53,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  text: {flexShrink: 1, minWidth: 0, maxWidth: '100%'},
   // Both platforms mirror `left` in a right-to-left layout. On iOS, `auto` follows the phone's language.
-  startAligned: {flexShrink: 1, textAlign: 'left'},
-  centered: {flexShrink: 1, textAlign: 'center'},
+  startAligned: {textAlign: 'left'},
+  centered: {textAlign: 'center'},
 });

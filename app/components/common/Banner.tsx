@@ -11,6 +11,7 @@ export interface BannerProps {
   tone: Tone;
   message: string;
   icon?: IconName;
+  maxFontSizeMultiplier?: number;
   actions?: {label: string; onPress(): void}[];
 }
 
@@ -20,6 +21,7 @@ export function Banner({
   message,
   icon = 'alert-circle',
   actions = [],
+  maxFontSizeMultiplier,
 }: BannerProps) {
   useAnnouncement(message);
   return (
@@ -28,14 +30,23 @@ export function Banner({
       style={[styles.banner, {backgroundColor: useTheme().tones[tone].tint}]}>
       <View style={styles.message}>
         <Icon name={icon} color={tone} />
-        <AppText variant="label" color={tone}>
+        <AppText
+          variant="label"
+          color={tone}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}>
           {message}
         </AppText>
       </View>
       {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map(action => (
-            <PillButton key={action.label} isFilled tone={tone} {...action} />
+            <PillButton
+              key={action.label}
+              isFilled
+              tone={tone}
+              maxFontSizeMultiplier={maxFontSizeMultiplier}
+              {...action}
+            />
           ))}
         </View>
       )}

@@ -8,6 +8,7 @@ interface Segment<Value> {
   value: Value;
   label: string;
   accessibilityLabel?: string;
+  /** A fixed size, for a label that illustrates a text size. */
   fontSize?: number;
 }
 
@@ -48,6 +49,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="label"
               isCentered
               fontSize={segment.fontSize}
+              allowFontScaling={segment.fontSize === undefined}
               color={isSelected ? 'accentForeground' : 'textMuted'}>
               {segment.label}
             </AppText>

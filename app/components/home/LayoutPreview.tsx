@@ -9,6 +9,7 @@ import {RADII} from '../../theme/metrics';
 import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import type {Speaker} from '../../types/conversation';
 import type {LanguagePair} from '../../types/settings';
+import {getOtherSpeaker} from '../../utils/speakers';
 import {MicPill} from '../session/MicPill';
 import {PaneFrame} from '../session/PaneFrame';
 import {Subtitle} from '../session/Subtitle';
@@ -17,6 +18,8 @@ import {TurnCard} from '../session/TurnCard';
 /** The preview's width relative to the session screen's. */
 const PREVIEW_SCALE = 0.85;
 
+type SampleKey = 'sample' | 'sampleGreeting';
+
 export function LayoutPreview({pair}: {pair: LanguagePair}) {
   const t = useAppTranslation('account');
   const {t: tSession} = useTranslation('session');
@@ -24,14 +27,18 @@ export function LayoutPreview({pair}: {pair: LanguagePair}) {
   const layout = useAppSelector(state => state.settings.layout);
   const languages: Record<Speaker, string> = {A: pair.mine, B: pair.visitor};
 
-  function renderSample(speaker: Speaker, emphasis: 'latest' | 'older') {
+  function renderSample(
+    speaker: Speaker,
+    emphasis: 'latest' | 'older',
+    key: SampleKey = 'sample',
+  ) {
     const language = languages[speaker];
     return (
       <Subtitle
         emphasis={emphasis}
         scale={PREVIEW_SCALE}
         language={language}
-        text={tSession('sample', {lng: getLanguage(language).code})}
+        text={tSession(key, {lng: getLanguage(language).code})}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       />
     );
@@ -41,12 +48,25 @@ export function LayoutPreview({pair}: {pair: LanguagePair}) {
     const language = languages[speaker];
     return (
       <MicPill
-        isCompact
+        isPreview
         tone={SPEAKER_TONES[speaker]}
         icon="mic"
         language={language}
         label={getLanguage(language).nativeName}
       />
+    );
+  }
+
+  function renderCard(speaker: Speaker, key: SampleKey) {
+    const listener = getOtherSpeaker(speaker);
+    return (
+      <TurnCard
+        speaker={speaker}
+        sourceLanguage={languages[speaker]}
+        targetLanguage={languages[listener]}>
+        {renderSample(listener, 'latest', key)}
+        {renderSample(speaker, 'older', key)}
+      </TurnCard>
     );
   }
 
@@ -73,13 +93,8 @@ export function LayoutPreview({pair}: {pair: LanguagePair}) {
       style={[styles.preview, {borderColor: theme.border}]}>
       {layout === 'stacked' ? (
         <View style={[styles.pane, styles.stacked]}>
-          <TurnCard
-            speaker="A"
-            sourceLanguage={pair.mine}
-            targetLanguage={pair.visitor}>
-            {renderSample('B', 'latest')}
-            {renderSample('A', 'older')}
-          </TurnCard>
+          {renderCard('B', 'sampleGreeting')}
+          {renderCard('A', 'sample')}
           <View style={styles.mics}>
             {renderMic('A')}
             {renderMic('B')}

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSessionView} from '../../context/SessionContext';
 import {useAppSelector} from '../../redux/hooks';
-import {selectLastIncomingTurnId} from '../../redux/turnSelectors';
+import {selectProminentTurnId} from '../../redux/turnSelectors';
 import type {SessionTurn} from '../../types/session';
 import {getOtherSpeaker, getSpeakerLanguage} from '../../utils/speakers';
 import {Subtitle} from './Subtitle';
@@ -15,10 +15,9 @@ import {
 /** The other person's turn, in the reader's language. */
 export function IncomingTurn({turn}: {turn: SessionTurn}) {
   const sourceLanguage = getSpeakerLanguage(useSessionView(), turn.speaker);
-  const isLatest = useAppSelector(
+  const isProminent = useAppSelector(
     state =>
-      selectLastIncomingTurnId(state, getOtherSpeaker(turn.speaker)) ===
-      turn.id,
+      selectProminentTurnId(state, getOtherSpeaker(turn.speaker)) === turn.id,
   );
   return (
     <View style={styles.turn}>
@@ -27,7 +26,7 @@ export function IncomingTurn({turn}: {turn: SessionTurn}) {
         <TranslationText
           turn={turn}
           text={turn.translatedText}
-          isProminent={isLatest}
+          isProminent={isProminent}
         />
       )}
       {turn.translationStatus === 'failed' && (

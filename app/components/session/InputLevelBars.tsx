@@ -5,7 +5,7 @@ import {useAppSelector} from '../../redux/hooks';
 
 const BAR_WEIGHTS = [0.4, 0.75, 1, 0.55, 0.85, 0.45];
 const MIN_BAR_HEIGHT = 6;
-const MAX_BAR_HEIGHT = 30;
+const MAX_BAR_HEIGHT = 26;
 const STATIC_LEVEL = 0.7;
 
 export function InputLevelBars() {

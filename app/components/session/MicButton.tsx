@@ -13,9 +13,10 @@ import {pressMic, releaseMic} from '../../redux/thunks/sessionThunks';
 import {SPEAKER_TONES} from '../../theme/colors';
 import {RADII} from '../../theme/metrics';
 import type {Speaker} from '../../types/conversation';
-import {getOtherSpeaker, getSpeakerLanguage} from '../../utils/speakers';
+import {getSpeakerLanguage} from '../../utils/speakers';
 import {ListeningPill} from './ListeningPill';
 import {MicPill} from './MicPill';
+import {SPEAKING_LABEL_KEYS} from './PartnerSpeakingChip';
 
 /** A finger that drifts off the button while talking must not close the mic. */
 const PRESS_RETENTION_OFFSET = 400;
@@ -51,15 +52,12 @@ export function MicButton({speaker, showsLanguage = false}: MicButtonProps) {
       return <ListeningPill mic={mic} />;
     }
     if (isOtherMicOpen && !showsLanguage) {
-      const label = t(
-        speaker === 'A' ? 'mic.visitorSpeaking' : 'mic.staffSpeaking',
-      );
       return (
         <MicPill
           isMuted
-          tone={SPEAKER_TONES[getOtherSpeaker(speaker)]}
+          tone={SPEAKER_TONES[mic.speaker]}
           icon="ellipsis-horizontal"
-          label={label}
+          label={t(SPEAKING_LABEL_KEYS[mic.speaker])}
         />
       );
     }
@@ -90,7 +88,6 @@ export function MicButton({speaker, showsLanguage = false}: MicButtonProps) {
       role="button"
       aria-label={`${instruction}: ${language.nativeName}`}
       accessibilityLanguage={code}
-      accessibilityState={{selected: isOpen}}
       disabled={isOtherMicOpen || !isAvailable}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       {...pressHandlers}

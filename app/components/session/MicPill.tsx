@@ -1,10 +1,31 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
 import type {Tone} from '../../theme/colors';
 import {RADII} from '../../theme/metrics';
 import {AppText} from '../common/AppText';
 import {Icon, type IconName} from '../common/Icon';
+
+/** Below this window width the label goes beneath the icon, where it has the pill's full width. */
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
+
+const SIZES = {
+  regular: {
+    iconSize: 24,
+    fontSize: 16,
+    shape: {flexDirection: 'row', minHeight: 64, gap: 8, paddingHorizontal: 14},
+  },
+  narrow: {
+    iconSize: 20,
+    fontSize: 13,
+    shape: {minHeight: 56, paddingHorizontal: 8, paddingVertical: 2},
+  },
+  preview: {
+    iconSize: 16,
+    fontSize: 13,
+    shape: {flexDirection: 'row', minHeight: 34, gap: 6, paddingHorizontal: 16},
+  },
+} as const;
 
 interface MicPillProps {
   tone: Tone;
@@ -15,7 +36,7 @@ interface MicPillProps {
   /** Shown instead of `icon`. */
   indicator?: ReactNode;
   isMuted?: boolean;
-  isCompact?: boolean;
+  isPreview?: boolean;
 }
 
 /** The shape of a mic button, without its behaviour. */
@@ -26,23 +47,24 @@ export function MicPill({
   icon,
   indicator,
   isMuted,
-  isCompact,
+  isPreview,
 }: MicPillProps) {
   const {accent, tint} = useTheme().tones[tone];
+  const buttonSize =
+    useWindowDimensions().width < MIN_SIDE_BY_SIDE_WIDTH ? 'narrow' : 'regular';
+  const {iconSize, fontSize, shape} = SIZES[isPreview ? 'preview' : buttonSize];
   const color = isMuted ? tone : 'accentForeground';
   return (
     <View
-      style={[
-        styles.pill,
-        isCompact ? styles.compact : styles.regular,
-        {backgroundColor: isMuted ? tint : accent},
-      ]}>
+      style={[styles.pill, shape, {backgroundColor: isMuted ? tint : accent}]}>
       {indicator ??
-        (icon && <Icon name={icon} size={isCompact ? 16 : 24} color={color} />)}
+        (icon && <Icon name={icon} size={iconSize} color={color} />)}
       <AppText
         isCentered
+        adjustsFontSizeToFit
+        numberOfLines={2}
         variant="button"
-        fontSize={isCompact ? 13 : 16}
+        fontSize={fontSize}
         color={color}
         language={language}
         selectable={false}
@@ -55,12 +77,9 @@ export function MicPill({
 
 const styles = StyleSheet.create({
   pill: {
-    flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
-  regular: {minHeight: 64, gap: 8, paddingHorizontal: 12},
-  compact: {minHeight: 34, gap: 6, paddingHorizontal: 16},
 });

@@ -7,6 +7,7 @@ import {useReadAloud} from '../../hooks/useReadAloud';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {setRecordingDeclined} from '../../redux/thunks/sessionThunks';
 import {SPEAKER_TONES} from '../../theme/colors';
+import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import type {Speaker} from '../../types/conversation';
 import {AppText} from '../common/AppText';
 import {Banner} from '../common/Banner';
@@ -29,7 +30,10 @@ function NoticeText({
 }) {
   return (
     <>
-      <AppText role="heading" variant="title">
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {title}
       </AppText>
       {lines.map(({icon, text}) => (

@@ -60,5 +60,5 @@ export function OwnTurn({turn, onCheck}: OwnTurnProps) {
 const styles = StyleSheet.create({
   turn: {alignItems: 'flex-end', gap: 6},
   row: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
-  checkIcon: {width: 26},
+  checkIcon: {width: 30, alignItems: 'center'},
 });

@@ -3,7 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {useAppSelector} from '../../redux/hooks';
-import {selectLastIncomingTurnId} from '../../redux/turnSelectors';
+import {selectProminentTurnId} from '../../redux/turnSelectors';
 import {PAGE_MARGIN} from '../../theme/metrics';
 import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import {AppText} from '../common/AppText';
@@ -19,7 +19,7 @@ export function PanePanel({title, onClose, children}: PanePanelProps) {
   const t = useAppTranslation('common');
   const backgroundColor = useTheme().panes.B;
   const incomingTurnId = useAppSelector(state =>
-    selectLastIncomingTurnId(state, 'B'),
+    selectProminentTurnId(state, 'B'),
   );
   const [initialTurnId] = useState(incomingTurnId);
 

@@ -3,6 +3,7 @@ import {getLanguage} from '../../../contract/languages';
 import {useSessionView} from '../../context/SessionContext';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {useAppSelector} from '../../redux/hooks';
+import {selectMicMode} from '../../redux/sessionSelectors';
 import {SPEAKER_TONES} from '../../theme/colors';
 import {MIN_TOUCH_SIZE} from '../../theme/metrics';
 import type {Speaker} from '../../types/conversation';
@@ -13,12 +14,19 @@ import {Touchable} from '../common/Touchable';
 
 interface SpeakerLabelProps {
   speaker: Speaker;
+  /** Names the mic gesture instead of the language, beneath a mic that names the language. */
+  showsMicMode?: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Names the speaker's language, reopens the opening notice, and shows whether their voice is recorded. */
-export function SpeakerLabel({speaker, onPress, style}: SpeakerLabelProps) {
+export function SpeakerLabel({
+  speaker,
+  showsMicMode,
+  onPress,
+  style,
+}: SpeakerLabelProps) {
   const t = useAppTranslation('session');
   const {tag, nativeName} = getLanguage(
     getSpeakerLanguage(useSessionView(), speaker),
@@ -26,6 +34,7 @@ export function SpeakerLabel({speaker, onPress, style}: SpeakerLabelProps) {
   const isRecording = useAppSelector(
     state => state.session.recording[speaker] === 'recording',
   );
+  const micMode = useAppSelector(selectMicMode);
   const tone = SPEAKER_TONES[speaker];
   return (
     <Touchable
@@ -41,9 +50,9 @@ export function SpeakerLabel({speaker, onPress, style}: SpeakerLabelProps) {
         variant="captionMedium"
         fontSize={12}
         color={tone}
-        language={tag}
+        language={showsMicMode ? undefined : tag}
         allowFontScaling={false}>
-        {nativeName}
+        {showsMicMode ? t(`mic.${micMode}`) : nativeName}
       </AppText>
       <View style={styles.icons}>
         <Icon name="information-circle-outline" size={18} color={tone} />

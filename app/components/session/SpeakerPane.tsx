@@ -6,12 +6,14 @@ import {selectTurn} from '../../redux/turnSelectors';
 import {SPEAKER_TONES} from '../../theme/colors';
 import {MAX_SESSION_WIDTH, PAGE_MARGIN} from '../../theme/metrics';
 import type {Speaker} from '../../types/conversation';
+import {getOtherSpeaker} from '../../utils/speakers';
 import {ComposeButton} from './ComposeButton';
 import {IncomingTurn} from './IncomingTurn';
 import {MicButton} from './MicButton';
 import {OpeningNotice} from './OpeningNotice';
 import {OwnTurn} from './OwnTurn';
 import {PaneFrame} from './PaneFrame';
+import {PartnerSpeakingChip} from './PartnerSpeakingChip';
 import {type DialogContent, SpeakerDialog} from './SpeakerDialog';
 import {SpeakerLabel} from './SpeakerLabel';
 import {SpeakerStatus} from './SpeakerStatus';
@@ -90,6 +92,7 @@ export function SpeakerPane({
             footer={<SpeakerStatus speaker={speaker} />}
             isReaderSpeaking={isSpeaking}
           />
+          <PartnerSpeakingChip partner={getOtherSpeaker(speaker)} />
           <View style={styles.controls}>
             <SpeakerLabel
               speaker={speaker}
@@ -125,6 +128,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
     paddingBottom: 4,
   },
-  side: {width: '20%', minWidth: 60},
+  side: {width: '20%', minWidth: 68},
   endSide: {minWidth: 0, alignItems: 'flex-end'},
 });

@@ -50,6 +50,7 @@ export function StackedLayout({insetBottom}: {insetBottom: number}) {
           <MicButton showsLanguage speaker={speaker} />
         </View>
         <SpeakerLabel
+          showsMicMode
           speaker={speaker}
           onPress={() => setDialog({speaker, turnId: null})}
           style={styles.label}

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {useFollowNewest} from '../../hooks/useFollowNewest';
 import {useAppSelector} from '../../redux/hooks';
-import {selectLastTurn, selectTurnIds} from '../../redux/turnSelectors';
+import {selectFocusedTurn, selectTurnIds} from '../../redux/turnSelectors';
 import type {Tone} from '../../theme/colors';
 import {PAGE_MARGIN} from '../../theme/metrics';
 import {IconButton} from '../common/IconButton';
@@ -31,14 +31,12 @@ export function TurnList({
 }: TurnListProps) {
   const t = useAppTranslation('session');
   const turnIds = useAppSelector(selectTurnIds);
-  const lastRowKey = useAppSelector(state => {
-    const turn = selectLastTurn(state);
-    return turn
-      ? `${turn.id}/${turn.translationStatus}/${turn.revisions.length}`
-      : '';
-  });
+  const focusedTurn = useAppSelector(selectFocusedTurn);
   const {listProps, onFooterLayout, isFollowing, resumeFollowing} =
-    useFollowNewest(turnIds.length, lastRowKey);
+    useFollowNewest(
+      focusedTurn ? turnIds.lastIndexOf(focusedTurn.id) : null,
+      `${focusedTurn?.id}/${focusedTurn?.translationStatus}`,
+    );
 
   useEffect(() => {
     if (isReaderSpeaking) {

@@ -1,6 +1,7 @@
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {useAppDispatch} from '../../redux/hooks';
 import {retryTranslation} from '../../redux/thunks/sessionThunks';
+import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import type {SessionTurn} from '../../types/session';
 import {Chip} from '../common/Chip';
 import {PillButton} from '../common/PillButton';
@@ -11,7 +12,12 @@ export function RevisionChip({turn}: {turn: SessionTurn}) {
   const revision = turn.revisions.at(-1);
   return (
     revision && (
-      <Chip tone="warning" icon="pencil" label={t(`turn.${revision.kind}`)} />
+      <Chip
+        tone="warning"
+        icon="create-outline"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        label={t(`turn.${revision.kind}`)}
+      />
     )
   );
 }
@@ -20,7 +26,12 @@ export function TranslatingChip({turn}: {turn: SessionTurn}) {
   const t = useAppTranslation('session');
   return (
     turn.translationStatus === 'pending' && (
-      <Chip tone="neutral" icon="language" label={t('turn.translating')} />
+      <Chip
+        tone="neutral"
+        icon="language"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        label={t('turn.translating')}
+      />
     )
   );
 }
@@ -33,6 +44,7 @@ export function RetryTranslationButton({turn}: {turn: SessionTurn}) {
       <PillButton
         tone="danger"
         icon="refresh"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         label={t('turn.translationFailed')}
         onPress={() => dispatch(retryTranslation(turn.id))}
       />
