@@ -1,7 +1,4 @@
-import {
-  type BackendErrorReason,
-  getErrorReason,
-} from '../services/interfaces/backend';
+import {getErrorReason} from '../services/interfaces/backend';
 import type {Unsubscribe} from '../services/interfaces/device';
 import type {AudioUsage, EndChoice, Speaker} from '../types/conversation';
 import type {ConnectionStatus} from '../types/session';
@@ -37,13 +34,8 @@ export class Session {
   isSuspended = false;
 
   constructor(context: SessionContext, createPrefetcher: PrefetcherFactory) {
-    const {conversation, services} = context;
-    const backend = createSessionBackend(
-      services,
-      conversation.roomId,
-      reason => this.handleBackendError(reason),
-    );
-    this.context = {...context, services: {...services, ...backend}};
+    const backend = createSessionBackend(context, this.connection);
+    this.context = {...context, services: {...context.services, ...backend}};
     this.parts = createSessionParts(
       this.context,
       this.connection,
@@ -206,13 +198,5 @@ export class Session {
         throw error;
       }
     });
-  }
-
-  private handleBackendError(reason: BackendErrorReason): void {
-    if (reason === 'unreachable') {
-      this.connection.reportOutage();
-    } else if (reason === 'unauthenticated' || reason === 'accountInactive') {
-      this.context.store.requestAccountCheck();
-    }
   }
 }

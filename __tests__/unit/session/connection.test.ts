@@ -98,6 +98,22 @@ test('a phone that wrongly reports no link reconnects on the next probe', async 
   expect(phone.getSession().connection).toBe('connected');
 });
 
+test('a call that times out after the reconnection starts no second outage', async () => {
+  const phone = await startTestSession();
+  phone.interpretation.translate.mockImplementationOnce(async () => {
+    await waitForDuration(8000);
+    throw new BackendError('unreachable');
+  });
+  await phone.typeText('A', 'hello');
+  await phone.setOnline(false);
+  await phone.setOnline(true);
+  await phone.press('A');
+
+  await advanceTime(8000);
+
+  expect(phone.getSession().mic?.status).toBe('open');
+});
+
 test('a refusal is not an outage', async () => {
   const phone = await startTestSession();
   phone.failNextTranslation();

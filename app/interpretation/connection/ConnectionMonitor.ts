@@ -14,6 +14,8 @@ export interface ConnectionMonitorOptions {
 
 /** Tracks outages and probes the backend with backoff until it answers. */
 export class ConnectionMonitor {
+  /** Increases with each reconnection. */
+  private generation = 0;
   private status: ConnectionStatus = 'connected';
   private hasLink = true;
   private isDisposed = false;
@@ -42,6 +44,16 @@ export class ConnectionMonitor {
     if (this.status === 'connected') {
       this.setStatus('reconnecting');
     }
+  }
+
+  /** Call when a request is sent. The result reports its timeout, unless a reconnection has superseded it. */
+  createOutageReporter(): () => void {
+    const {generation} = this;
+    return () => {
+      if (generation === this.generation) {
+        this.reportOutage();
+      }
+    };
   }
 
   /** Probes at once. After "lost" it also starts the backoff again. */
@@ -82,6 +94,7 @@ export class ConnectionMonitor {
     if (this.activeProbe === probe) {
       this.activeProbe = null;
       if (isReachable) {
+        this.generation += 1;
         this.setStatus('connected');
       }
     }

@@ -1,35 +1,40 @@
 import type {Services} from '../../services/interfaces';
-import {
-  type BackendErrorReason,
-  getErrorReason,
-} from '../../services/interfaces/backend';
+import {getErrorReason} from '../../services/interfaces/backend';
+import type {SessionContext} from '../sessionContext';
+import type {ConnectionMonitor} from './ConnectionMonitor';
 
-type SessionBackend = Pick<Services, 'interpretation' | 'rooms'>;
-
-/** Adds `roomId` to the requests that it authorizes, and reports every failed call to `onError`. */
+/** Adds `roomId` to the requests that it authorizes, and reacts to outages and refused accounts. */
 export function createSessionBackend(
-  {interpretation, rooms}: SessionBackend,
-  roomId: string | null,
-  onError: (reason: BackendErrorReason) => void,
-): SessionBackend {
+  {conversation: {roomId}, services, store}: SessionContext,
+  connection: ConnectionMonitor,
+): Pick<Services, 'interpretation' | 'rooms'> {
+  const {interpretation, rooms} = services;
   const scope = roomId === null ? {} : {roomId};
 
-  function reportError(error: unknown): never {
-    onError(getErrorReason(error));
-    throw error;
+  function monitorCall<Response>(call: Promise<Response>): Promise<Response> {
+    const reportOutage = connection.createOutageReporter();
+    return call.catch(error => {
+      const reason = getErrorReason(error);
+      if (reason === 'unreachable') {
+        reportOutage();
+      } else if (reason === 'unauthenticated' || reason === 'accountInactive') {
+        store.requestAccountCheck();
+      }
+      throw error;
+    });
   }
 
   return {
     interpretation: {
       translate: request =>
-        interpretation.translate({...request, ...scope}).catch(reportError),
+        monitorCall(interpretation.translate({...request, ...scope})),
       synthesize: request =>
-        interpretation.synthesize({...request, ...scope}).catch(reportError),
-      warmUp: name => interpretation.warmUp(name, scope).catch(reportError),
+        monitorCall(interpretation.synthesize({...request, ...scope})),
+      warmUp: name => monitorCall(interpretation.warmUp(name, scope)),
     },
     rooms: {
       ...rooms,
-      call: (name, request) => rooms.call(name, request).catch(reportError),
+      call: (name, request) => monitorCall(rooms.call(name, request)),
     },
   };
 }

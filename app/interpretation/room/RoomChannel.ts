@@ -90,6 +90,7 @@ export class RoomChannel {
   setConnected(isConnected: boolean): void {
     if (isConnected) {
       this.sendQueue.resume();
+      this.presence.sendInBackground();
     } else {
       this.presence.pause();
       this.updateStatus({isPartnerSpeaking: false});
