@@ -13,6 +13,13 @@ const DATE_FORMATS = {
 
 export const FIELD_SEPARATOR = ' · ';
 
+/** Joins short fields, and lets a line break only between two of them. */
+export function joinFields(fields: string[]): string {
+  return fields
+    .map(field => field.replace(/ /g, '\u00a0'))
+    .join(FIELD_SEPARATOR);
+}
+
 /** Formats the fields of a stored conversation in the interface language. */
 export function useHistoryFormatters() {
   const {code} = useInterfaceLanguage();

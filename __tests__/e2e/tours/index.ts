@@ -1,5 +1,12 @@
 import * as accountTours from './accountTours';
+import * as historyTours from './historyTours';
+import * as roomsTours from './roomsTours';
 import * as sessionTours from './sessionTours';
 import type {Tour} from './types';
 
-export const TOURS: Record<string, Tour> = {...accountTours, ...sessionTours};
+export const TOURS: Record<string, Tour> = {
+  ...accountTours,
+  ...historyTours,
+  ...roomsTours,
+  ...sessionTours,
+};

@@ -1,4 +1,4 @@
-import {findMatchRange} from '../../../app/utils/textSearch';
+import {createExcerpt, findMatchRange} from '../../../app/utils/textSearch';
 
 function findMatchedText(text: string, query: string): string | null {
   const range = findMatchRange(text, query);
@@ -60,4 +60,12 @@ test.each(['(', '[', '\\', '.*', '+', '$&', '?'])(
 
 test.each(['', '  ', '\u0301'])('the blank query %j has no range', query => {
   expect(findMatchRange('Any text', query)).toBeNull();
+});
+
+test.each([
+  ['Take it with food', 'food', 'Take it with food'],
+  ['Take one tablet twice a day with food', 'food', '…twice a day with food'],
+  [`${'药'.repeat(30)}发烧了`, '发烧', '…发烧了'],
+])('the excerpt of %j for %j is %j', (text, query, expectedExcerpt) => {
+  expect(createExcerpt(text, query)).toBe(expectedExcerpt);
 });

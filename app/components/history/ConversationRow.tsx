@@ -56,6 +56,7 @@ export const ConversationRow = memo(function ConversationRowContent({
   onDelete,
 }: ConversationRowProps) {
   const t = useAppTranslation('history');
+  const pressAction = item.summary ? onOpen : onDelete;
   const cardColor = {backgroundColor: useTheme().card};
   return (
     <View
@@ -70,24 +71,28 @@ export const ConversationRow = memo(function ConversationRowContent({
         itemId={item.id}
         openRowRef={openRowRef}
         onDelete={() => onDelete(item)}>
-        <View style={cardColor}>
-          <Touchable
-            testID="history-row"
-            accessibilityActions={[{name: 'delete', label: t('delete.action')}]}
-            onAccessibilityAction={() => onDelete(item)}
-            onPress={() => (item.summary ? onOpen(item) : onDelete(item))}
-            style={styles.row}>
-            {item.summary ? (
-              <ConversationSummaryView
-                summary={item.summary}
-                match={item.match}
-                query={query}
-              />
-            ) : (
-              <UnreadableSummary startedAt={item.startedAt} />
-            )}
-          </Touchable>
-        </View>
+        {isSwiped => (
+          <View style={cardColor}>
+            <Touchable
+              testID="history-row"
+              accessibilityActions={[
+                {name: 'delete', label: t('delete.action')},
+              ]}
+              onAccessibilityAction={() => onDelete(item)}
+              onPress={() => !isSwiped && pressAction(item)}
+              style={styles.row}>
+              {item.summary ? (
+                <ConversationSummaryView
+                  summary={item.summary}
+                  match={item.match}
+                  query={query}
+                />
+              ) : (
+                <UnreadableSummary startedAt={item.startedAt} />
+              )}
+            </Touchable>
+          </View>
+        )}
       </SwipeToDelete>
     </View>
   );

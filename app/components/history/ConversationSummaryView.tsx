@@ -4,7 +4,7 @@ import {useTheme} from '../../context/ThemeContext';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {
-  FIELD_SEPARATOR,
+  joinFields,
   useHistoryFormatters,
 } from '../../hooks/useHistoryFormatters';
 import {SPEAKER_TONES} from '../../theme/colors';
@@ -58,11 +58,11 @@ export function ConversationSummaryView({
   const sentence = match
     ? {...match, text: createExcerpt(match.text, query)}
     : preview;
-  const details = [
+  const details = joinFields([
     formatters.formatTime(conversation.startedAt),
     formatters.formatConversationDuration(conversation),
     formatters.formatTurnCount(turnCount),
-  ].join(FIELD_SEPARATOR);
+  ]);
 
   return (
     <>

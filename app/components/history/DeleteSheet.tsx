@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
+import {useHistoryFormatters} from '../../hooks/useHistoryFormatters';
 import {useToast} from '../../hooks/useToast';
 import {useAppDispatch} from '../../redux/hooks';
 import {
@@ -23,6 +24,7 @@ interface DeleteSheetProps {
 export function DeleteSheet({target, onDeleted, onCancel}: DeleteSheetProps) {
   const dispatch = useAppDispatch();
   const t = useAppTranslation('history');
+  const {formatDayAndTime} = useHistoryFormatters();
   const showToast = useToast();
   const [status, setStatus] = useState<'idle' | 'deleting' | 'failed'>('idle');
   const section = target.kind === 'all' ? 'deleteAll' : 'delete';
@@ -49,7 +51,7 @@ export function DeleteSheet({target, onDeleted, onCancel}: DeleteSheetProps) {
       message={
         target.kind === 'all'
           ? t('deleteAll.message', {count: target.conversationCount})
-          : t('delete.message')
+          : `${formatDayAndTime(target.conversation.startedAt)}\n${t('delete.message')}`
       }
       confirmLabel={t(`${section}.action`)}
       errorMessage={status === 'failed' ? t('delete.failed') : undefined}

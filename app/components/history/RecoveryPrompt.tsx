@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {
   FIELD_SEPARATOR,
+  joinFields,
   useHistoryFormatters,
 } from '../../hooks/useHistoryFormatters';
 import {useRecoveredTranscripts} from '../../hooks/useRecoveredTranscripts';
@@ -56,8 +57,10 @@ export function RecoveryPrompt({ownerId}: {ownerId: string}) {
   const {id, startedAt, langA, langB} = transcript.conversation;
   const description = [
     formatters.formatDayAndTime(startedAt),
-    formatters.formatDuration(getRecoveredEndTime(transcript) - startedAt),
-    formatters.formatTurnCount(transcript.turns.length),
+    joinFields([
+      formatters.formatDuration(getRecoveredEndTime(transcript) - startedAt),
+      formatters.formatTurnCount(transcript.turns.length),
+    ]),
     formatters.formatLanguagePair(langA, langB),
   ].join(FIELD_SEPARATOR);
 

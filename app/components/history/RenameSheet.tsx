@@ -1,3 +1,4 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {BottomSheet} from '../common/BottomSheet';
@@ -19,6 +20,8 @@ export function RenameSheet({initialTitle, onSave, onClose}: RenameSheetProps) {
   const tCommon = useAppTranslation('common');
   const [title, setTitle] = useState(initialTitle);
   const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+  // A deep link would otherwise close the screen beneath the sheet, and lose the typed title.
+  usePreventRemove(title !== initialTitle, () => {});
 
   async function submitTitle() {
     setStatus('saving');

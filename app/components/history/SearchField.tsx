@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {PAGE_MARGIN} from '../../theme/metrics';
+import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import {IconButton} from '../common/IconButton';
 import {TextField} from '../common/TextField';
 
@@ -24,7 +25,7 @@ export function SearchField({value, onChange}: SearchFieldProps) {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         accessory={
           value !== '' && (
             <IconButton

@@ -1,5 +1,5 @@
 import {
-  type PropsWithChildren,
+  type ReactNode,
   type RefObject,
   useEffect,
   useRef,
@@ -19,12 +19,14 @@ import {Touchable} from '../common/Touchable';
 /** Swipeable measures its actions by `I18nManager`, which does not follow the app language. */
 const SYSTEM_DIRECTION = I18nManager.isRTL ? 'rtl' : 'ltr';
 
-interface SwipeToDeleteProps extends PropsWithChildren {
+interface SwipeToDeleteProps {
   /** A list recycles rows, so the row closes when this changes. */
   itemId: string;
   /** Shared by the rows of a list, of which one is open at a time. */
   openRowRef: RefObject<Swipeable | null>;
   onDelete(): void;
+  /** `isOpen` lasts from the start of a swipe until the row has closed again. */
+  children(isOpen: boolean): ReactNode;
 }
 
 /** Reveals a Delete button at the row's end. */
@@ -45,7 +47,8 @@ export function SwipeToDelete({
     setIsOpen(false);
   }, [itemId]);
 
-  function closeOtherRow() {
+  function startOpening() {
+    setIsOpen(true);
     if (openRowRef.current !== rowRef.current) {
       openRowRef.current?.close();
       openRowRef.current = rowRef.current;
@@ -82,10 +85,9 @@ export function SwipeToDelete({
         overshootRight={false}
         renderLeftActions={direction === 'rtl' ? renderAction : undefined}
         renderRightActions={direction === 'ltr' ? renderAction : undefined}
-        onSwipeableOpenStartDrag={closeOtherRow}
-        onSwipeableWillOpen={() => setIsOpen(true)}
-        onSwipeableWillClose={() => setIsOpen(false)}>
-        <LanguageScope language={tag}>{children}</LanguageScope>
+        onSwipeableOpenStartDrag={startOpening}
+        onSwipeableClose={() => setIsOpen(false)}>
+        <LanguageScope language={tag}>{children(isOpen)}</LanguageScope>
       </Swipeable>
     </View>
   );

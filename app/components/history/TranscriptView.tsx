@@ -53,6 +53,16 @@ export function TranscriptView({
     }
   }, [followedIndex, isMotionReduced]);
 
+  /** `initialScrollIndex` relies on estimated heights, and misses the turn when text is large. */
+  function scrollToSearchTurn() {
+    if (searchIndex > 0) {
+      listRef.current?.scrollToIndex({
+        index: searchIndex,
+        viewOffset: FOLLOW_OFFSET,
+      });
+    }
+  }
+
   return (
     <>
       <FlashList
@@ -60,8 +70,8 @@ export function TranscriptView({
         testID="history-turns"
         data={turns}
         keyExtractor={turn => turn.id}
-        initialScrollIndex={searchIndex > 0 ? searchIndex : undefined}
-        initialScrollIndexParams={{viewOffset: FOLLOW_OFFSET}}
+        maintainVisibleContentPosition={{disabled: true}}
+        onLoad={scrollToSearchTurn}
         contentContainerStyle={{
           paddingHorizontal: PAGE_MARGIN,
           paddingBottom: hasClips ? undefined : insets.bottom,

@@ -22,10 +22,6 @@ import type {AppThunk} from '../thunkTypes';
 /** A request ends once it has this many rows, which fill a tablet's screen. */
 const MIN_ROWS_PER_REQUEST = 20;
 
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
-
 export function cleanUpStorage(): AppThunk<Promise<void>> {
   return (_dispatch, getState, {services}) =>
     services.conversations.cleanUp(
@@ -59,7 +55,7 @@ function loadRows(
 
     let cursor = startCursor;
     let rowCount = 0;
-    while (!isSuperseded()) {
+    do {
       const batch = await conversations
         .listSavedConversations(ownerId, query, cursor)
         .catch(() => null);
@@ -76,12 +72,8 @@ function loadRows(
       dispatch(batchLoaded(batch));
       cursor = batch.nextCursor;
       rowCount += batch.items.length;
-      if (cursor === null || rowCount >= MIN_ROWS_PER_REQUEST) {
-        dispatch(listSettled('loaded'));
-        return;
-      }
-      await yieldToEventLoop();
-    }
+    } while (cursor !== null && rowCount < MIN_ROWS_PER_REQUEST);
+    dispatch(listSettled('loaded'));
   };
 }
 

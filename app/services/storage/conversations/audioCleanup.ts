@@ -1,7 +1,11 @@
 import {SPEECH_CACHE_DIRECTORY} from '../../../utils/audioPaths';
 import type {AudioFileSystem} from '../../interfaces/audio';
 import {readConversationRecords} from './conversationRecords';
-import {getRecordingDirectory, listRecordedConversationIds} from './recordings';
+import {
+  getRecordingDirectory,
+  isTextOnly,
+  listRecordedConversationIds,
+} from './recordings';
 import {splitIntoChunks, type ReadResult} from './records';
 import type {ConversationRecord} from './schemas';
 import type {StorageDevice} from './storageDevice';
@@ -10,11 +14,7 @@ import type {StorageDevice} from './storageDevice';
 const RECORDS_PER_STEP = 50;
 
 function isAudioOrphaned(record: ReadResult<ConversationRecord>): boolean {
-  if (record.status !== 'valid') {
-    return record.status === 'missing';
-  }
-  const {status, hasAudio} = record.value.conversation;
-  return status === 'saved' && !hasAudio;
+  return record.status === 'missing' || isTextOnly(record.value?.conversation);
 }
 
 /** `isRecording` protects a session whose first turn has not been written yet. */

@@ -17,7 +17,7 @@ import {
   getSearchTextKey,
   PENDING_DELETIONS_KEY,
 } from './keys';
-import {getRecordingDirectory} from './recordings';
+import {getRecordingDirectory, isTextOnly} from './recordings';
 import {
   putReplicatedRecord,
   readIndexForUpdate,
@@ -94,9 +94,13 @@ async function purgeConversations(
   conversationIds: string[],
 ): Promise<void> {
   const records = await readConversationRecords(store, conversationIds);
+  await Promise.all(
+    conversationIds
+      .filter((_id, index) => !isTextOnly(records[index].value?.conversation))
+      .map(id => fileSystem.removePath(getRecordingDirectory(id))),
+  );
   const keys: string[][] = [];
   for (const [index, id] of conversationIds.entries()) {
-    await fileSystem.removePath(getRecordingDirectory(id));
     const lastSeq = await findLastSeq(store, id, records[index]);
     const recordKey = getConversationKey(id);
     keys.push(listTurnKeys(id, lastSeq).reverse(), [

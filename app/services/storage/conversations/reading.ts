@@ -14,7 +14,12 @@ import {
   readConversationRecords,
   readTurns,
 } from './conversationRecords';
-import {clearTurnAudio, listRecordings, matchRecordings} from './recordings';
+import {
+  clearTurnAudio,
+  isTextOnly,
+  listRecordings,
+  matchRecordings,
+} from './recordings';
 import {readSavedEntries} from './savedIndex';
 import {findTurnMatches} from './search';
 import type {StorageDevice} from './storageDevice';
@@ -75,8 +80,9 @@ async function readTranscript(
     readTurns(device.keyValueStore, conversation.id, lastSeq),
     listRecordings(device.fileSystem, conversation.id),
   ]);
-  const isTextOnly = conversation.status === 'saved' && !conversation.hasAudio;
-  const turns = isTextOnly ? stored.turns.map(clearTurnAudio) : stored.turns;
+  const turns = isTextOnly(conversation)
+    ? stored.turns.map(clearTurnAudio)
+    : stored.turns;
   const {audioUsage, missingPaths} = matchRecordings(turns, files);
   return {
     conversation,

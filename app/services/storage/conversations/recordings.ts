@@ -1,4 +1,9 @@
-import type {AudioUsage, Speaker, Turn} from '../../../types/conversation';
+import type {
+  AudioUsage,
+  Conversation,
+  Speaker,
+  Turn,
+} from '../../../types/conversation';
 import {RECORDINGS_DIRECTORY} from '../../../utils/audioPaths';
 import type {AudioFileSystem} from '../../interfaces/audio';
 
@@ -7,6 +12,11 @@ const WAV_HEADER_BYTES = 44;
 export interface RecordingFile {
   path: string;
   sizeBytes: number;
+}
+
+/** False for an unfinished conversation, whose `hasAudio` is not set yet, and for an unknown one. */
+export function isTextOnly(conversation: Conversation | undefined): boolean {
+  return conversation?.status === 'saved' && !conversation.hasAudio;
 }
 
 export function getRecordingDirectory(conversationId: string): string {
