@@ -12,23 +12,21 @@ export function useCameraAccess({promptsAtOnce}: {promptsAtOnce: boolean}) {
   const [isInForeground, setIsInForeground] = useState(true);
   const reportUnavailable = useCallback(() => setStatus('unavailable'), []);
 
-  useEffect(
-    () => isAppInForeground.subscribe(setIsInForeground),
-    [isAppInForeground],
-  );
-
   useEffect(() => {
-    if (isInForeground) {
-      permissions
-        .getStatus('camera')
-        .then(current =>
-          current === 'undetermined' && promptsAtOnce
-            ? permissions.request('camera')
-            : current,
-        )
-        .then(setStatus, reportUnavailable);
+    async function resolvePermission() {
+      const current = await permissions.getStatus('camera');
+      return current === 'undetermined' && promptsAtOnce
+        ? permissions.request('camera')
+        : current;
     }
-  }, [isInForeground, permissions, promptsAtOnce, reportUnavailable]);
+
+    return isAppInForeground.subscribe(isNowInForeground => {
+      setIsInForeground(isNowInForeground);
+      if (isNowInForeground) {
+        resolvePermission().then(setStatus, reportUnavailable);
+      }
+    });
+  }, [isAppInForeground, permissions, promptsAtOnce, reportUnavailable]);
 
   return {
     status,

@@ -17,6 +17,7 @@ import {useRoomLookup} from '../hooks/useRoomLookup';
 import type {ScreenProps} from '../navigation/types';
 import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {discardDeferredLink} from '../redux/thunks/deepLinkThunks';
+import {COMPACT_FONT_SCALE} from '../theme/typography';
 
 export function JoinRoomScreen({route}: ScreenProps<'JoinRoom'>) {
   const t = useAppTranslation('rooms');
@@ -30,6 +31,8 @@ export function JoinRoomScreen({route}: ScreenProps<'JoinRoom'>) {
   const [isTyping, setIsTyping] = useState(false);
   const hasScanner =
     camera.status === 'granted' || camera.status === 'checking';
+  // Above a small phone's keyboard, there is room for only the boxes and the message.
+  const isCompact = isTyping && lookup.problem !== null;
 
   useEffect(() => dispatch(discardDeferredLink()), [dispatch]);
 
@@ -47,15 +50,20 @@ export function JoinRoomScreen({route}: ScreenProps<'JoinRoom'>) {
         <ScannerView
           isActive={isScreenFocused && camera.isInForeground}
           isPermitted={camera.status === 'granted'}
-          isCollapsible={isTyping || lookup.problem !== null}
+          isCollapsible={isTyping}
           onScan={lookup.submitScan}
           onUnavailable={camera.reportUnavailable}
         />
       )}
-      <Card style={styles.card}>
-        <AppText variant={hasScanner ? 'label' : 'bodyStrong'} isCentered>
-          {t(hasScanner ? 'join.orEnterCode' : 'join.enterCode')}
-        </AppText>
+      <Card style={[styles.card, isCompact && styles.compactCard]}>
+        {!isCompact && (
+          <AppText
+            variant={hasScanner ? 'label' : 'bodyStrong'}
+            isCentered
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {t(hasScanner ? 'join.orEnterCode' : 'join.enterCode')}
+          </AppText>
+        )}
         <CodeInput
           code={lookup.code}
           isFocused={isTyping}
@@ -78,4 +86,5 @@ export function JoinRoomScreen({route}: ScreenProps<'JoinRoom'>) {
 
 const styles = StyleSheet.create({
   card: {gap: 12, padding: 16},
+  compactCard: {gap: 8, paddingVertical: 8},
 });

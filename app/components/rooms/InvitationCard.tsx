@@ -36,7 +36,11 @@ export function InvitationCard({code}: {code: string | null}) {
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('host.heading')}
         </AppText>
-        <AppText variant="secondary" color="textMuted" isCentered>
+        <AppText
+          variant="secondary"
+          color="textMuted"
+          isCentered
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('host.instruction')}
         </AppText>
       </View>
@@ -60,7 +64,11 @@ export function InvitationCard({code}: {code: string | null}) {
           <Spinner size="large" />
         </View>
       )}
-      <AppText variant="caption" color="textMuted" isCentered>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        isCentered
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {t('host.orEnterCode')}
       </AppText>
       {code ? (
@@ -79,7 +87,7 @@ export function InvitationCard({code}: {code: string | null}) {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 8, padding: 16},
+  card: {gap: 10, padding: 16},
   qrCode: {
     alignSelf: 'center',
     alignItems: 'center',

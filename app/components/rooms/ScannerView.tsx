@@ -10,12 +10,38 @@ import {RADII} from '../../theme/metrics';
 import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import {AppText} from '../common/AppText';
 
-const MIN_HEIGHT = 168;
-const MAX_FRAME_SIZE = 216;
-/** The height that the caption and the margins take from the frame. */
-const CAPTION_SPACE = 88;
+const MIN_HEIGHT = 136;
+const MIN_VISIBLE_HEIGHT = 48;
 const FRAME_CORNERS =
   'M2 22V14A12 12 0 0 1 14 2h8M78 2h8a12 12 0 0 1 12 12v8M98 78v8a12 12 0 0 1-12 12h-8M22 98h-8A12 12 0 0 1 2 86v-8';
+
+function AimingGuide() {
+  const t = useAppTranslation('rooms');
+  return (
+    <View style={styles.overlay}>
+      <View style={styles.frame}>
+        <Svg aria-hidden width="100%" height="100%" viewBox="0 0 100 100">
+          <Path
+            d={FRAME_CORNERS}
+            fill="none"
+            stroke={FIXED_COLORS.white}
+            strokeWidth={2.5}
+            strokeLinecap="round"
+          />
+        </Svg>
+      </View>
+      <View style={styles.caption}>
+        <AppText
+          variant="label"
+          isCentered
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.captionText}>
+          {t('join.aim')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
 
 interface ScannerViewProps extends QrScannerProps {
   /** False until the camera permission is known to be granted. */
@@ -32,21 +58,15 @@ export function ScannerView({
   onScan,
   onUnavailable,
 }: ScannerViewProps) {
-  const t = useAppTranslation('rooms');
   const {QrScanner} = useServices();
   const [height, setHeight] = useState(MIN_HEIGHT);
-  const isCollapsed = isCollapsible && height < MIN_HEIGHT;
+  const isCollapsed = isCollapsible && height < MIN_VISIBLE_HEIGHT;
   const isScanning = isActive && !isCollapsed;
   const handleFrame = useScanFilter(isScanning, onScan);
-  const frameSize = Math.min(
-    MAX_FRAME_SIZE,
-    Math.max(height, MIN_HEIGHT) - CAPTION_SPACE,
-  );
 
   return (
     <View
-      aria-hidden={isCollapsed}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      onLayout={event => setHeight(Math.round(event.nativeEvent.layout.height))}
       style={[
         styles.scanner,
         !isCollapsible && styles.expanded,
@@ -59,30 +79,7 @@ export function ScannerView({
           onUnavailable={onUnavailable}
         />
       )}
-      <View style={styles.overlay}>
-        <Svg
-          aria-hidden
-          width={frameSize}
-          height={frameSize}
-          viewBox="0 0 100 100">
-          <Path
-            d={FRAME_CORNERS}
-            fill="none"
-            stroke={FIXED_COLORS.white}
-            strokeWidth={450 / frameSize}
-            strokeLinecap="round"
-          />
-        </Svg>
-        <View style={styles.caption}>
-          <AppText
-            variant="label"
-            isCentered
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.captionText}>
-            {t('join.aim')}
-          </AppText>
-        </View>
-      </View>
+      {height >= MIN_HEIGHT && <AimingGuide />}
     </View>
   );
 }
@@ -102,8 +99,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 12,
-    paddingHorizontal: 12,
+    padding: 16,
   },
+  frame: {flex: 1, alignSelf: 'stretch', maxHeight: 216},
   // The opaque background keeps the caption readable over any camera image.
   caption: {
     paddingHorizontal: 12,
