@@ -7,15 +7,10 @@ import {createInterface} from 'node:readline';
 import type {Readable} from 'node:stream';
 import {seedEmulators} from '../seed/seedEmulators';
 import {createRunDirectory, type ProviderKind} from './createRunDirectory';
-import {
-  CALLABLE_NAMES,
-  EMULATOR_HOST,
-  EMULATOR_PORTS,
-  getCallableUrl,
-  PROJECT_ID,
-} from './emulatorConfig';
+import {EMULATOR_HOST, EMULATOR_PORTS, PROJECT_ID} from './emulatorConfig';
 import {requireCommand, requireFreePort} from './prerequisites';
 import {scheduleExpireRooms} from './scheduleExpireRooms';
+import {startFunctionProcesses} from './startFunctionProcesses';
 
 export interface EmulatorOptions {
   /** `cloud` runs the production entry point with the developer's Google credentials. */
@@ -78,20 +73,6 @@ function waitUntilReady(output: Readable, logPath: string): Promise<void> {
   });
 }
 
-/** The emulator starts a function's process on its first call, which can outlast the app's timeout. */
-async function startFunctionProcess(name: string, logPath: string) {
-  const {status} = await fetch(getCallableUrl(name), {
-    method: 'POST',
-    headers: {'Content-Type': 'application/json'},
-    body: JSON.stringify({data: null}),
-  });
-  if (status !== 401) {
-    throw new Error(
-      `callable ${name} returned status ${status}, expected 401: see ${logPath}`,
-    );
-  }
-}
-
 /** On SIGINT the CLI stops its function processes and Firestore's Java process, then exits. */
 async function stopProcess(child: ChildProcess): Promise<void> {
   if (child.exitCode === null && child.signalCode === null) {
@@ -118,8 +99,8 @@ export async function startEmulators({
   try {
     await waitUntilReady(child.stdout, logPath);
     await seedEmulators();
-    for (const name of keepsFunctionsCold ? [] : CALLABLE_NAMES) {
-      await startFunctionProcess(name, logPath);
+    if (!keepsFunctionsCold) {
+      await startFunctionProcesses(logPath);
     }
   } catch (error) {
     await stopProcess(child);
