@@ -6,8 +6,10 @@ import type {
   NativeSyntheticEvent,
 } from 'react-native';
 
-/** How far above the newest content the reader may be and still count as following it. */
-const FOLLOW_TOLERANCE = 32;
+/** Scroll offsets that differ by less than this count as the same position. */
+const OFFSET_TOLERANCE = 24;
+/** The share of the list's height that `scrollForward` advances, so that one line stays in view. */
+const PAGE_RATIO = 0.7;
 
 /**
  * Keeps the newest content of a list in view until the reader scrolls back.
@@ -16,72 +18,90 @@ const FOLLOW_TOLERANCE = 32;
 export function useFollowNewest(rowIndex: number | null, rowKey: string) {
   const listRef = useRef<FlashListRef<string>>(null);
   const [isFollowing, setIsFollowing] = useState(true);
+  const [hasMoreBelow, setHasMoreBelow] = useState(false);
   const metrics = useRef({
     offset: 0,
     listHeight: 0,
     contentHeight: 0,
     footerHeight: 0,
   }).current;
-  const anchor = useRef<'row' | 'footer'>('row');
+  const anchor = useRef({isFooter: false, hasReaderPassed: false});
 
-  const getTargetOffset = useCallback(() => {
-    const endOffset = Math.max(0, metrics.contentHeight - metrics.listHeight);
-    if (anchor.current === 'footer') {
-      return endOffset;
-    }
+  const getEndOffset = useCallback(
+    () => Math.max(0, metrics.contentHeight - metrics.listHeight),
+    [metrics],
+  );
+
+  const getAnchorOffset = useCallback(() => {
     const rowOffset =
       rowIndex === null ? 0 : listRef.current?.getLayout(rowIndex)?.y;
-    return Math.min(endOffset, rowOffset ?? endOffset);
-  }, [metrics, rowIndex]);
+    return anchor.current.isFooter
+      ? getEndOffset()
+      : Math.min(getEndOffset(), rowOffset ?? Infinity);
+  }, [getEndOffset, rowIndex]);
 
-  const followNewest = useCallback(() => {
-    if (isFollowing) {
-      listRef.current?.scrollToOffset({
-        offset: getTargetOffset(),
-        animated: false,
-      });
+  const followAnchor = useCallback(() => {
+    let {offset} = metrics;
+    if (isFollowing && !anchor.current.hasReaderPassed) {
+      offset = getAnchorOffset();
+      listRef.current?.scrollToOffset({offset, animated: false});
     }
-  }, [getTargetOffset, isFollowing]);
+    setHasMoreBelow(getEndOffset() - offset > OFFSET_TOLERANCE);
+  }, [getAnchorOffset, getEndOffset, isFollowing, metrics]);
 
   useEffect(() => {
-    anchor.current = 'row';
+    anchor.current = {isFooter: false, hasReaderPassed: false};
   }, [rowKey]);
 
-  useEffect(followNewest, [followNewest, rowKey]);
+  useEffect(followAnchor, [followAnchor, rowKey]);
+
+  function handleFooterLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
+    if (layout.height !== metrics.footerHeight) {
+      metrics.footerHeight = layout.height;
+      anchor.current = {isFooter: layout.height > 0, hasReaderPassed: false};
+      followAnchor();
+    }
+  }
+
+  function handleScroll({
+    nativeEvent,
+  }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const offset = nativeEvent.contentOffset.y;
+    // The event can precede onContentSizeChange, when shrinking content clamps the offset.
+    const endOffset =
+      nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+    const distancePastAnchor = offset - Math.min(endOffset, getAnchorOffset());
+    if (distancePastAnchor >= -OFFSET_TOLERANCE) {
+      setIsFollowing(true);
+    } else if (offset < metrics.offset) {
+      setIsFollowing(false);
+    }
+    anchor.current.hasReaderPassed =
+      distancePastAnchor > OFFSET_TOLERANCE && offset > metrics.offset;
+    metrics.offset = offset;
+    setHasMoreBelow(endOffset - offset > OFFSET_TOLERANCE);
+  }
 
   return {
     isFollowing,
+    hasMoreBelow,
     resumeFollowing: useCallback(() => setIsFollowing(true), []),
-    onFooterLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
-      if (layout.height !== metrics.footerHeight) {
-        anchor.current = layout.height > 0 ? 'footer' : 'row';
-        metrics.footerHeight = layout.height;
-        followNewest();
-      }
-    },
+    scrollForward: () =>
+      listRef.current?.scrollToOffset({
+        offset: metrics.offset + metrics.listHeight * PAGE_RATIO,
+        animated: false,
+      }),
+    onFooterLayout: handleFooterLayout,
     listProps: {
       ref: listRef,
+      onScroll: handleScroll,
       onLayout({nativeEvent}: LayoutChangeEvent) {
         metrics.listHeight = nativeEvent.layout.height;
-        followNewest();
+        followAnchor();
       },
       onContentSizeChange(_width: number, height: number) {
         metrics.contentHeight = height;
-        followNewest();
-      },
-      onScroll({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) {
-        const offset = nativeEvent.contentOffset.y;
-        const endOffset =
-          nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
-        if (
-          offset >=
-          Math.min(endOffset, getTargetOffset()) - FOLLOW_TOLERANCE
-        ) {
-          setIsFollowing(true);
-        } else if (offset < metrics.offset) {
-          setIsFollowing(false);
-        }
-        metrics.offset = offset;
+        followAnchor();
       },
     },
   };

@@ -32,11 +32,17 @@ export function TurnList({
   const t = useAppTranslation('session');
   const turnIds = useAppSelector(selectTurnIds);
   const focusedTurn = useAppSelector(selectFocusedTurn);
-  const {listProps, onFooterLayout, isFollowing, resumeFollowing} =
-    useFollowNewest(
-      focusedTurn ? turnIds.lastIndexOf(focusedTurn.id) : null,
-      `${focusedTurn?.id}/${focusedTurn?.translationStatus}`,
-    );
+  const {
+    listProps,
+    onFooterLayout,
+    isFollowing,
+    hasMoreBelow,
+    resumeFollowing,
+    scrollForward,
+  } = useFollowNewest(
+    focusedTurn ? turnIds.lastIndexOf(focusedTurn.id) : null,
+    `${focusedTurn?.id}/${focusedTurn?.translationStatus}`,
+  );
 
   useEffect(() => {
     if (isReaderSpeaking) {
@@ -63,15 +69,15 @@ export function TurnList({
         ListEmptyComponent={<View style={styles.notice}>{notice}</View>}
         ListFooterComponent={<View onLayout={onFooterLayout}>{footer}</View>}
       />
-      {!isFollowing && turnIds.length > 0 && (
+      {hasMoreBelow && (
         <IconButton
           variant="filled"
           size={36}
           tone={tone}
           icon="arrow-down"
-          label={t('turn.showLatest')}
-          onPress={resumeFollowing}
-          style={styles.latestButton}
+          label={t(isFollowing ? 'turn.showMore' : 'turn.showLatest')}
+          onPress={isFollowing ? scrollForward : resumeFollowing}
+          style={styles.scrollButton}
         />
       )}
     </View>
@@ -92,5 +98,5 @@ const styles = StyleSheet.create({
   },
   row: {paddingBottom: 8},
   notice: {flexGrow: 1, justifyContent: 'center', gap: 12, paddingVertical: 8},
-  latestButton: {position: 'absolute', bottom: 8, alignSelf: 'center'},
+  scrollButton: {position: 'absolute', bottom: 8, end: PAGE_MARGIN},
 });
