@@ -33,6 +33,7 @@ function NoticeText({
       <AppText
         role="heading"
         variant="title"
+        fontSize={22}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {title}
       </AppText>
@@ -158,7 +159,7 @@ export function OpeningNotice({speaker}: {speaker: Speaker}) {
 }
 
 const styles = StyleSheet.create({
-  notice: {gap: 8},
+  notice: {gap: 6},
   line: {flexDirection: 'row', gap: 10},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 2},
 });

@@ -8,6 +8,8 @@ import {getSpeakerLanguage} from '../../utils/speakers';
 import {bubbleStyles} from './bubbleStyles';
 import {Subtitle} from './Subtitle';
 
+const TRAILING_PUNCTUATION = /[.,。、،।]+$/;
+
 /** The only component that renders again on each partial result. */
 export function PartialBubble({speaker}: {speaker: Speaker}) {
   const language = getSpeakerLanguage(useSessionView(), speaker);
@@ -22,7 +24,11 @@ export function PartialBubble({speaker}: {speaker: Speaker}) {
     <View
       testID={`partial-${speaker}`}
       style={[bubbleStyles.bubble, styles.outline, {borderColor}]}>
-      <Subtitle emphasis="partial" text={`${text}…`} language={language} />
+      <Subtitle
+        emphasis="partial"
+        text={`${text.replace(TRAILING_PUNCTUATION, '')}…`}
+        language={language}
+      />
     </View>
   );
 }
