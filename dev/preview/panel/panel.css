@@ -4,6 +4,7 @@
   gap: 10px;
   width: 380px;
   max-height: calc(100% - 48px);
+  padding-block: 24px;
   overflow-y: auto;
   scrollbar-width: thin;
 

@@ -35,8 +35,10 @@ function addDirProp(props: ViewProps): ViewProps & {dir?: string} {
 
 /** iOS and Android mirror the `left` and `right` text alignments in a right-to-left layout. */
 function useMirroredAlignment(props: TextProps): TextProps {
-  const direction = useContext(DirectionContext);
-  const {textAlign = 'auto'} = StyleSheet.flatten(props.style);
+  const parentDirection = useContext(DirectionContext);
+  const {direction = parentDirection, textAlign = 'auto'} = StyleSheet.flatten(
+    props.style,
+  );
   return direction === 'rtl'
     ? {
         ...props,
