@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import {AppText} from '../components/common/AppText';
 import {Button} from '../components/common/Button';
 import {Card} from '../components/common/Card';
@@ -15,6 +16,9 @@ import type {ScreenProps} from '../navigation/types';
 import {useAppSelector} from '../redux/hooks';
 import {selectOnePhoneSessionOptions} from '../redux/selectors';
 
+/** Below this window height, a fixed Cancel button would cover the code or the host's language. */
+const MIN_FIXED_BUTTON_HEIGHT = 700;
+
 /** Leaving this screen in any way, except into the room's session, closes the room. */
 export function HostRoomScreen({navigation}: ScreenProps<'HostRoom'>) {
   const t = useAppTranslation('rooms');
@@ -22,6 +26,7 @@ export function HostRoomScreen({navigation}: ScreenProps<'HostRoom'>) {
   const {formatLanguageName} = useFormatters();
   const onePhoneOptions = useAppSelector(selectOnePhoneSessionOptions);
   const {state, createNewRoom, retryConnection} = useHostedRoom();
+  const isShortWindow = useWindowDimensions().height < MIN_FIXED_BUTTON_HEIGHT;
   if (!onePhoneOptions) {
     return null;
   }
@@ -45,17 +50,20 @@ export function HostRoomScreen({navigation}: ScreenProps<'HostRoom'>) {
 
   const hostLanguage =
     state.status === 'creating' ? onePhoneOptions.langA : state.hostLanguage;
+  const cancelButton = (
+    <Button
+      variant="tinted"
+      label={tCommon('cancel')}
+      onPress={() => navigation.goBack()}
+    />
+  );
   return (
     <Screen
       header={header}
       footer={
         <>
           <WaitingStatus state={state} onRetryConnection={retryConnection} />
-          <Button
-            variant="tinted"
-            label={tCommon('cancel')}
-            onPress={() => navigation.goBack()}
-          />
+          {!isShortWindow && cancelButton}
         </>
       }>
       <InvitationCard code={state.status === 'creating' ? null : state.code} />
@@ -74,6 +82,7 @@ export function HostRoomScreen({navigation}: ScreenProps<'HostRoom'>) {
           onPress={startOnePhoneSession}
         />
       </Card>
+      {isShortWindow && cancelButton}
     </Screen>
   );
 }

@@ -73,7 +73,11 @@ export function JoinRoomScreen({route}: ScreenProps<'JoinRoom'>) {
         />
         {lookup.problem && <JoinProblemBanner problem={lookup.problem} />}
         {!hasScanner && !lookup.problem && (
-          <AppText variant="caption" color="textMuted" isCentered>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            isCentered
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t('join.codeLocation')}
           </AppText>
         )}
@@ -86,5 +90,5 @@ export function JoinRoomScreen({route}: ScreenProps<'JoinRoom'>) {
 
 const styles = StyleSheet.create({
   card: {gap: 12, padding: 16},
-  compactCard: {gap: 8, paddingVertical: 8},
+  compactCard: {gap: 8, paddingVertical: 12},
 });

@@ -10,12 +10,13 @@ import {RADII} from '../../theme/metrics';
 import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import {AppText} from '../common/AppText';
 
-const MIN_HEIGHT = 136;
-const MIN_VISIBLE_HEIGHT = 48;
+const MIN_HEIGHT = 112;
+const MIN_CAPTIONED_HEIGHT = 176;
+const MIN_VISIBLE_HEIGHT = 64;
 const FRAME_CORNERS =
   'M2 22V14A12 12 0 0 1 14 2h8M78 2h8a12 12 0 0 1 12 12v8M98 78v8a12 12 0 0 1-12 12h-8M22 98h-8A12 12 0 0 1 2 86v-8';
 
-function AimingGuide() {
+function AimingGuide({hasCaption}: {hasCaption: boolean}) {
   const t = useAppTranslation('rooms');
   return (
     <View style={styles.overlay}>
@@ -30,15 +31,17 @@ function AimingGuide() {
           />
         </Svg>
       </View>
-      <View style={styles.caption}>
-        <AppText
-          variant="label"
-          isCentered
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.captionText}>
-          {t('join.aim')}
-        </AppText>
-      </View>
+      {hasCaption && (
+        <View style={styles.caption}>
+          <AppText
+            variant="label"
+            isCentered
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.captionText}>
+            {t('join.aim')}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
@@ -59,7 +62,7 @@ export function ScannerView({
   onUnavailable,
 }: ScannerViewProps) {
   const {QrScanner} = useServices();
-  const [height, setHeight] = useState(MIN_HEIGHT);
+  const [height, setHeight] = useState(MIN_CAPTIONED_HEIGHT);
   const isCollapsed = isCollapsible && height < MIN_VISIBLE_HEIGHT;
   const isScanning = isActive && !isCollapsed;
   const handleFrame = useScanFilter(isScanning, onScan);
@@ -79,7 +82,7 @@ export function ScannerView({
           onUnavailable={onUnavailable}
         />
       )}
-      {height >= MIN_HEIGHT && <AimingGuide />}
+      <AimingGuide hasCaption={height >= MIN_CAPTIONED_HEIGHT} />
     </View>
   );
 }
