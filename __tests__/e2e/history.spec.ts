@@ -1,5 +1,5 @@
 import {ACCOUNTS} from '../../dev/seed/accounts';
-import {createTestRepository} from '../support/testConversations';
+import {createTestRepository, STARTED_AT} from '../support/testConversations';
 import {expect, test} from './support/fixtures';
 import type {Phone} from './support/phone';
 import {seedConversations} from './support/seedConversations';
@@ -167,3 +167,24 @@ for (const fontScale of [1, 2]) {
     await expect(list.getByTestId('search-match')).toBeInViewport();
   });
 }
+
+test('scrolling History reaches the oldest conversation', async ({phone}) => {
+  const seed = createTestRepository();
+  for (let index = 0; index < 60; index++) {
+    await seed.storeSaved({
+      id: `saved-${index}`,
+      ownerId: ACCOUNTS.staff.uid,
+      startedAt: STARTED_AT + index,
+      title: index === 0 ? 'Oldest' : null,
+    });
+  }
+  await phone.signIn();
+  await seedConversations(phone, seed);
+  await openHistory(phone);
+  await phone.page.getByTestId('history-row').first().hover();
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 2000);
+    await expect(phone.getText('Oldest')).toBeInViewport({timeout: 500});
+  }).toPass();
+});

@@ -1,15 +1,10 @@
 import {useInterfaceLanguage} from '../context/LanguageContext';
 import type {Conversation, Speaker} from '../types/conversation';
 import {getDayStart} from '../utils/calendarDays';
+import {formatDate} from '../utils/formatDate';
 import {getListenerLanguage, getSpeakerLanguage} from '../utils/speakers';
 import {useAppTranslation} from './useAppTranslation';
 import {useFormatters} from './useFormatters';
-
-const DATE_FORMATS = {
-  time: {hour: 'numeric', minute: '2-digit'},
-  dayOfThisYear: {weekday: 'short', month: 'long', day: 'numeric'},
-  dayOfOtherYear: {year: 'numeric', month: 'long', day: 'numeric'},
-} satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export const FIELD_SEPARATOR = ' · ';
 
@@ -26,11 +21,6 @@ export function useHistoryFormatters() {
   const t = useAppTranslation('history');
   const formatters = useFormatters();
 
-  function formatDate(time: number, format: keyof typeof DATE_FORMATS): string {
-    const locale = `${code}-u-nu-latn`;
-    return new Intl.DateTimeFormat(locale, DATE_FORMATS[format]).format(time);
-  }
-
   function formatDay(time: number, now = Date.now()): string {
     if (getDayStart(time) === getDayStart(now)) {
       return t('today');
@@ -39,16 +29,19 @@ export function useHistoryFormatters() {
       return t('yesterday');
     }
     return new Date(time).getFullYear() === new Date(now).getFullYear()
-      ? formatDate(time, 'dayOfThisYear')
-      : formatDate(time, 'dayOfOtherYear');
+      ? formatDate(time, 'dayOfThisYear', code)
+      : formatDate(time, 'dayOfOtherYear', code);
   }
 
   return {
     ...formatters,
     formatDay,
-    formatTime: (time: number) => formatDate(time, 'time'),
+    formatTime: (time: number) => formatDate(time, 'time', code),
     formatDayAndTime: (time: number) =>
-      t('dayAndTime', {day: formatDay(time), time: formatDate(time, 'time')}),
+      t('dayAndTime', {
+        day: formatDay(time),
+        time: formatDate(time, 'time', code),
+      }),
     formatConversationDuration: ({startedAt, endedAt}: Conversation) =>
       formatters.formatDuration((endedAt ?? startedAt) - startedAt),
     /** The owner's language comes first. */

@@ -123,6 +123,7 @@ export const tourDamagedHistory: Tour = async context => {
   await inspect('recovery');
 
   await phone.page.getByText(t('session:end.saveText'), {exact: true}).click();
+  await expect(phone.page.getByTestId('recovery-sheet')).toBeHidden();
   await openHistory(context);
   const firstRow = phone.page.getByTestId('history-row').first();
   await expect(firstRow).toBeVisible();

@@ -1,4 +1,5 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
+import {GUEST_OWNER_ID} from '../../../app/types/conversation';
 import {advanceTime, pressButton} from '../../support/renderApp';
 import {OTHER_OWNER_ID, STARTED_AT} from '../../support/testConversations';
 import {
@@ -85,6 +86,20 @@ describe('list', () => {
     await openHistory(await storeConversations([{ownerId: OTHER_OWNER_ID}]));
 
     expect(screen.getByText('No saved conversations.')).toBeOnTheScreen();
+  });
+
+  test('a guest reaches only their own conversations from Join Room, their language first', async () => {
+    const seed = await storeConversations([
+      {},
+      {ownerId: GUEST_OWNER_ID, ownerSpeaker: 'B', mode: 'room'},
+    ]);
+    await launchApp(seed, {staff: null});
+
+    await pressButton(/Join a room/);
+    await pressButton(/History|Saved/);
+
+    expect(getRows()).toHaveLength(1);
+    expect(getRows()[0]).toHaveTextContent(/Spanish · English/);
   });
 
   test('an unreadable conversation is reported beside a readable one', async () => {

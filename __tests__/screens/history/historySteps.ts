@@ -48,15 +48,15 @@ export async function storeConversations(
 
 type Seed = Awaited<ReturnType<typeof storeConversations>>;
 
-/** Launches the app an hour after the newest conversation started. */
 export function launchApp({device}: Seed, options?: RenderAppOptions) {
-  jest.useFakeTimers({now: STARTED_AT + HOUR_MS});
   const services = createTestServices({storage: device});
   return renderApp({services, ...options});
 }
 
+/** Opens History an hour after the newest conversation started. */
 export async function openHistory(seed: Seed) {
   const services = await launchApp(seed);
+  jest.setSystemTime(STARTED_AT + HOUR_MS);
   await pressButton(/History/);
   return services;
 }

@@ -11,6 +11,7 @@ import {Divider} from '../common/Divider';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 import {ConversationSummaryView} from './ConversationSummaryView';
+import {RowTile} from './RowTile';
 import {SwipeToDelete} from './SwipeToDelete';
 
 function UnreadableSummary({startedAt}: {startedAt: number}) {
@@ -18,10 +19,9 @@ function UnreadableSummary({startedAt}: {startedAt: number}) {
   const {formatTime} = useHistoryFormatters();
   return (
     <>
-      <View
-        style={[styles.tile, {backgroundColor: useTheme().tones.warning.tint}]}>
+      <RowTile tone="warning">
         <Icon name="warning-outline" size={22} color="warning" />
-      </View>
+      </RowTile>
       <View style={styles.body}>
         <AppText variant="bodyStrong">{t('unreadable.title')}</AppText>
         <AppText variant="secondary" color="textMuted">
@@ -111,13 +111,6 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: 16,
     paddingVertical: 13,
-  },
-  tile: {
-    width: 46,
-    height: 46,
-    borderRadius: RADII.input,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   body: {flex: 1, gap: 1},
 });

@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
 import {getLanguage} from '../../../contract/languages';
-import {useTheme} from '../../context/ThemeContext';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {
@@ -8,7 +7,6 @@ import {
   useHistoryFormatters,
 } from '../../hooks/useHistoryFormatters';
 import {SPEAKER_TONES} from '../../theme/colors';
-import {RADII} from '../../theme/metrics';
 import type {Conversation} from '../../types/conversation';
 import type {ConversationSummary, TurnMatch} from '../../types/history';
 import {getOtherSpeaker, getSpeakerLanguage} from '../../utils/speakers';
@@ -17,15 +15,14 @@ import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {SentenceText} from '../common/SentenceText';
 import {HighlightedText} from './HighlightedText';
+import {RowTile} from './RowTile';
 
 function LanguageTile({conversation}: {conversation: Conversation}) {
   const otherSpeaker = getOtherSpeaker(conversation.ownerSpeaker);
   const tone = SPEAKER_TONES[otherSpeaker];
   const {code} = getLanguage(getSpeakerLanguage(conversation, otherSpeaker));
   return (
-    <View
-      aria-hidden
-      style={[styles.tile, {backgroundColor: useTheme().tones[tone].tint}]}>
+    <RowTile tone={tone}>
       <AppText
         variant="bodyStrong"
         fontSize={15}
@@ -34,7 +31,7 @@ function LanguageTile({conversation}: {conversation: Conversation}) {
         isCentered>
         {code.split('-')[0].toUpperCase()}
       </AppText>
-    </View>
+    </RowTile>
   );
 }
 
@@ -66,7 +63,7 @@ export function ConversationSummaryView({
 
   return (
     <>
-      {!hasLargeText && <LanguageTile conversation={conversation} />}
+      <LanguageTile conversation={conversation} />
       <View style={styles.body}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           <HighlightedText
@@ -85,7 +82,8 @@ export function ConversationSummaryView({
             color="textMuted"
             numberOfLines={match || hasLargeText ? 2 : 1}
             text={sentence.text}
-            language={sentence.languageTag}>
+            language={sentence.languageTag}
+            style={styles.sentence}>
             <HighlightedText text={sentence.text} query={query} />
           </SentenceText>
         )}
@@ -108,14 +106,9 @@ export function ConversationSummaryView({
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    width: 46,
-    height: 46,
-    borderRadius: RADII.input,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   body: {flex: 1, gap: 1},
+  // Keeps a short sentence of the opposite direction beside the row's other lines.
+  sentence: {alignSelf: 'flex-start', maxWidth: '100%'},
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,7 +4,7 @@ import {useTheme} from '../../context/ThemeContext';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {usePlaybackSelector} from '../../hooks/useTranscriptPlayer';
 import type {TranscriptPlayer} from '../../interpretation/playback/TranscriptPlayer';
-import {PAGE_MARGIN} from '../../theme/metrics';
+import {PAGE_MARGIN, RADII} from '../../theme/metrics';
 import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import {getTimelinePosition} from '../../utils/audioClips';
 import {formatClock} from '../../utils/formatClock';
@@ -92,7 +92,10 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: PAGE_MARGIN,
     paddingTop: 12,
-    borderTopWidth: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopStartRadius: RADII.card,
+    borderTopEndRadius: RADII.card,
   },
   body: {flex: 1, gap: 8},
   labels: {

@@ -44,7 +44,9 @@ export function TranscriptView({
   const hasClips = player.clips.length > 0;
 
   useEffect(() => {
-    if (followedIndex !== undefined) {
+    if (followedIndex === 0) {
+      listRef.current?.scrollToTop({animated: !isMotionReduced});
+    } else if (followedIndex !== undefined) {
       listRef.current?.scrollToIndex({
         index: followedIndex,
         viewOffset: FOLLOW_OFFSET,

@@ -1,14 +1,13 @@
 import {z} from 'zod/v3';
-import {findLanguage} from '../../../../contract/languages';
 import type {Conversation, Turn} from '../../../types/conversation';
 import {FOLDING_VERSION} from '../../../utils/textSearch';
+import {languageTagSchema} from '../languageTagSchema';
 
 const MAX_DATE_MS = 8.64e15;
 const MAX_SEQ = 1_000_000;
 
 const timeSchema = z.number().min(0).max(MAX_DATE_MS);
 const speakerSchema = z.enum(['A', 'B']);
-const languageTagSchema = z.string().refine(tag => findLanguage(tag) !== null);
 
 export const conversationSchema: z.ZodType<Conversation> = z.object({
   id: z.string(),
