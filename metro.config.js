@@ -9,9 +9,10 @@ config.cacheVersion = JSON.stringify(
   ),
 );
 
-// Loads a module at its first use, so that the camera libraries do not delay the launch.
+// React Native's defaults. Compared with Expo's they give less bytecode, and they load a module
+// at its first use, so that the camera libraries do not delay the launch.
 config.transformer.getTransformOptions = async () => ({
-  transform: {experimentalImportSupport: true, inlineRequires: true},
+  transform: {experimentalImportSupport: false, inlineRequires: true},
 });
 
 module.exports = config;
