@@ -20,7 +20,7 @@ export function CodeInput({
   onSubmit,
 }: CodeInputProps) {
   const t = useAppTranslation('rooms');
-  const {isDark} = useTheme();
+  const {isDark, card} = useTheme();
   return (
     <View>
       <CodeBoxes aria-hidden code={code} isFocused={isFocused} />
@@ -42,7 +42,8 @@ export function CodeInput({
         enterKeyHint="go"
         submitBehavior="submit"
         allowFontScaling={false}
-        style={styles.input}
+        // The boxes draw the code, so the input's own text takes the colour of the card.
+        style={[styles.input, {color: card}]}
       />
     </View>
   );
