@@ -28,7 +28,7 @@ export function RoomStatusChip() {
       testID="room-status"
       {...APPEARANCES[status]}
       label={t(`bar.${status}`)}
-      maxFontSizeMultiplier={1.15}
+      maxFontSizeMultiplier={1.1}
     />
   );
 }

@@ -11,12 +11,11 @@ import {PillButton} from '../common/PillButton';
 import {ElapsedTime} from './ElapsedTime';
 import {RoomStatusChip} from './RoomStatusChip';
 
-/** Below this width, in unscaled points, the auto-read toggle has room for its icon only. */
-const MIN_LABELLED_WIDTH = 350;
+/** Below this width, in unscaled points, the bar's buttons have room for an icon or a label, not both. */
+const MIN_FULL_WIDTHS = {onePhone: 350, room: 385};
 
-function AutoReadToggle() {
+function AutoReadToggle({isCompact}: {isCompact: boolean}) {
   const t = useAppTranslation('session');
-  const {width, fontScale} = useWindowDimensions();
   const updateSettings = useUpdateSettings();
   const isOn = useAppSelector(state => state.settings.autoRead);
   const buttonProps = {
@@ -27,7 +26,7 @@ function AutoReadToggle() {
     tone: SPEAKER_TONES[useSessionView().ownerSpeaker],
     onPress: () => updateSettings({autoRead: !isOn}),
   } as const;
-  return width / fontScale < MIN_LABELLED_WIDTH ? (
+  return isCompact ? (
     <IconButton
       {...buttonProps}
       size={40}
@@ -53,6 +52,9 @@ export function SessionBar({isEnding, insetTop}: SessionBarProps) {
   const t = useAppTranslation('session');
   const {isRoom, requestEnd} = useSessionView();
   const borderColor = useTheme().border;
+  const {width, fontScale} = useWindowDimensions();
+  const isCompact =
+    width / fontScale < MIN_FULL_WIDTHS[isRoom ? 'room' : 'onePhone'];
   return (
     <View
       style={[
@@ -60,12 +62,12 @@ export function SessionBar({isEnding, insetTop}: SessionBarProps) {
         {borderColor},
         insetTop === undefined ? styles.between : {marginTop: insetTop},
       ]}>
-      <AutoReadToggle />
+      <AutoReadToggle isCompact={isCompact} />
       {isRoom ? <RoomStatusChip /> : <ElapsedTime />}
       <PillButton
         testID="end-session"
         tone="danger"
-        icon="stop"
+        icon={isCompact ? undefined : 'stop'}
         label={t('bar.end')}
         isLoading={isEnding}
         disabled={isEnding}

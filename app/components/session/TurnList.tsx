@@ -9,6 +9,8 @@ import type {Tone} from '../../theme/colors';
 import {PAGE_MARGIN} from '../../theme/metrics';
 import {IconButton} from '../common/IconButton';
 
+/** Below the default, because every mounted row runs its selectors on each partial result. */
+const DRAW_DISTANCE = 100;
 const MAINTAIN_POSITION = {disabled: true};
 
 interface TurnListProps {
@@ -62,6 +64,7 @@ export function TurnList({
       <FlashList
         {...listProps}
         data={turnIds}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={getTurnKey}
         renderItem={renderItem}
         maintainVisibleContentPosition={MAINTAIN_POSITION}

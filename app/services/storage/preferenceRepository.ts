@@ -1,5 +1,4 @@
 import {z} from 'zod/v3';
-import {findLanguage} from '../../../contract/languages';
 import {
   DEFAULT_SETTINGS,
   DISPLAY_LANGUAGES,
@@ -11,11 +10,10 @@ import {
 } from '../../types/settings';
 import type {KeyValueStore} from '../interfaces/device';
 import type {PreferenceRepository} from '../interfaces/preferences';
+import {languageTagSchema} from './languageTagSchema';
 
 const SETTINGS_KEY = 'v1/settings';
 const STAFF_ACCOUNT_KEY = 'v1/staffAccount';
-
-const languageTagSchema = z.string().refine(tag => findLanguage(tag) !== null);
 
 const settingsSchema = z.object({
   subtitleSize: z
