@@ -39,8 +39,13 @@ export interface HistoryQuery {
 
 export const EMPTY_QUERY: HistoryQuery = {text: '', languageCodes: []};
 
-/** The last conversation that a batch examined. */
-export type HistoryCursor = Pick<Conversation, 'id' | 'startedAt'>;
+/** Valid until the owner saves another conversation. */
+export interface HistoryCursor {
+  /** The index pages that remain, so that a batch does not read the page list again. */
+  pageIds: string[];
+  /** The last conversation examined on the first of those pages. */
+  lastEntry: Pick<Conversation, 'id' | 'startedAt'> | null;
+}
 
 export interface HistoryBatch {
   /** Newest first. A search batch can be empty before the last one. */

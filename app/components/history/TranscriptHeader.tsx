@@ -6,17 +6,21 @@ import type {Transcript} from '../../types/history';
 import {AppText} from '../common/AppText';
 import {Chip} from '../common/Chip';
 import {Icon} from '../common/Icon';
+import {PillButton} from '../common/PillButton';
 import {Touchable} from '../common/Touchable';
 import {UnreadableTurnsBanner} from './UnreadableTurnsBanner';
 
 interface TranscriptHeaderProps {
   transcript: Transcript;
   onRename(): void;
+  /** Absent when the list starts at the first turn. */
+  onShowEarlier?(): void;
 }
 
 export function TranscriptHeader({
   transcript,
   onRename,
+  onShowEarlier,
 }: TranscriptHeaderProps) {
   const {conversation, turns, unreadableTurnCount} = transcript;
   const t = useAppTranslation('history');
@@ -44,6 +48,14 @@ export function TranscriptHeader({
       <View style={unreadableTurnCount > 0 && styles.banner}>
         <UnreadableTurnsBanner count={unreadableTurnCount} />
       </View>
+      {onShowEarlier && (
+        <PillButton
+          icon="chevron-up"
+          label={t('detail.showEarlier')}
+          onPress={onShowEarlier}
+          style={styles.showEarlier}
+        />
+      )}
     </View>
   );
 }
@@ -65,5 +77,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 12,
   },
+  showEarlier: {alignSelf: 'center', marginBottom: 12},
   banner: {paddingBottom: 10},
 });

@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReduceMotion} from '../../hooks/useReduceMotion';
 import {
@@ -15,6 +15,13 @@ import {TranscriptHeader} from './TranscriptHeader';
 
 /** Shows the end of the previous turn above a followed one. A turn of any height opens at its start. */
 const FOLLOW_OFFSET = -56;
+
+/**
+ * FlashList reaches a distant row by estimated heights, which is slow and can miss. A search
+ * result therefore opens with only this many turns above it, and a button reveals earlier ones.
+ */
+const CONTEXT_TURN_COUNT = 5;
+const EARLIER_TURN_INCREMENT = 20;
 
 interface TranscriptViewProps {
   transcript: Transcript;
@@ -43,26 +50,39 @@ export function TranscriptView({
   const searchIndex = turns.findIndex(turn => turn.id === searchTurnId);
   const hasClips = player.clips.length > 0;
 
-  useEffect(() => {
-    if (followedIndex === 0) {
-      listRef.current?.scrollToTop({animated: !isMotionReduced});
-    } else if (followedIndex !== undefined) {
-      listRef.current?.scrollToIndex({
-        index: followedIndex,
-        viewOffset: FOLLOW_OFFSET,
-        animated: !isMotionReduced,
-      });
-    }
-  }, [followedIndex, isMotionReduced]);
+  const [firstIndex, setFirstIndex] = useState(
+    Math.max(0, searchIndex - CONTEXT_TURN_COUNT),
+  );
+  const listedTurns = useMemo(
+    () => turns.slice(firstIndex),
+    [firstIndex, turns],
+  );
 
-  /** `initialScrollIndex` relies on estimated heights, and misses the turn when text is large. */
-  function scrollToSearchTurn() {
-    if (searchIndex > 0) {
-      listRef.current?.scrollToIndex({
-        index: searchIndex,
-        viewOffset: FOLLOW_OFFSET,
-      });
+  const scrollToTurn = useCallback(
+    (turnIndex: number, animated: boolean) => {
+      if (turnIndex < firstIndex) {
+        setFirstIndex(0);
+      } else if (turnIndex === 0) {
+        listRef.current?.scrollToTop({animated});
+      } else {
+        listRef.current?.scrollToIndex({
+          index: turnIndex - firstIndex,
+          viewOffset: FOLLOW_OFFSET,
+          animated,
+        });
+      }
+    },
+    [firstIndex],
+  );
+
+  useEffect(() => {
+    if (followedIndex !== undefined) {
+      scrollToTurn(followedIndex, !isMotionReduced);
     }
+  }, [followedIndex, isMotionReduced, scrollToTurn]);
+
+  function showEarlierTurns() {
+    setFirstIndex(Math.max(0, firstIndex - EARLIER_TURN_INCREMENT));
   }
 
   return (
@@ -70,16 +90,20 @@ export function TranscriptView({
       <FlashList
         ref={listRef}
         testID="history-turns"
-        data={turns}
+        data={listedTurns}
         keyExtractor={turn => turn.id}
         maintainVisibleContentPosition={{disabled: true}}
-        onLoad={scrollToSearchTurn}
+        onLoad={() => searchIndex > 0 && scrollToTurn(searchIndex, false)}
         contentContainerStyle={{
           paddingHorizontal: PAGE_MARGIN,
           paddingBottom: hasClips ? undefined : insets.bottom,
         }}
         ListHeaderComponent={
-          <TranscriptHeader transcript={transcript} onRename={onRename} />
+          <TranscriptHeader
+            transcript={transcript}
+            onRename={onRename}
+            onShowEarlier={firstIndex > 0 ? showEarlierTurns : undefined}
+          />
         }
         renderItem={({item: turn}) => (
           <SavedTurnCard

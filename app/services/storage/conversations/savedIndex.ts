@@ -26,6 +26,8 @@ import {
 
 const MAX_PAGE_SIZE = 200;
 
+type SortKey = Pick<PageEntry, 'id' | 'startedAt'>;
+
 interface EntryRange {
   entries: PageEntry[];
   nextCursor: HistoryCursor | null;
@@ -33,14 +35,14 @@ interface EntryRange {
 }
 
 /** A total order, newest first. */
-function compareEntries(first: HistoryCursor, second: HistoryCursor): number {
+function compareEntries(first: SortKey, second: SortKey): number {
   if (first.startedAt !== second.startedAt) {
     return second.startedAt - first.startedAt;
   }
   return Number(first.id > second.id) - Number(first.id < second.id);
 }
 
-function getOldestEntry(page: PageDescriptor): HistoryCursor {
+function getOldestEntry(page: PageDescriptor): SortKey {
   return {id: page.oldestId, startedAt: page.oldestStartedAt};
 }
 
@@ -174,6 +176,27 @@ export async function readTotals(
   };
 }
 
+async function readEntriesAfter(
+  store: KeyValueStore,
+  {pageIds, lastEntry}: HistoryCursor,
+  limit: number,
+): Promise<EntryRange> {
+  const [pageId, ...laterPageIds] = pageIds;
+  const page = await readPage(store, pageId);
+  const remaining = (page.value ?? []).filter(
+    entry => !lastEntry || compareEntries(entry, lastEntry) > 0,
+  );
+  const entries = remaining.slice(0, limit);
+  const isIncomplete = page.status !== 'valid';
+  if (remaining.length > limit) {
+    const nextCursor = {pageIds, lastEntry: entries[limit - 1]};
+    return {entries, nextCursor, isIncomplete};
+  }
+  const nextCursor =
+    laterPageIds.length > 0 ? {pageIds: laterPageIds, lastEntry: null} : null;
+  return {entries, nextCursor, isIncomplete};
+}
+
 /** Returns up to `limit` entries after `cursor`, all from one page. */
 export async function readSavedEntries(
   store: KeyValueStore,
@@ -181,25 +204,14 @@ export async function readSavedEntries(
   cursor: HistoryCursor | null,
   limit: number,
 ): Promise<EntryRange> {
-  const isAfterCursor = (entry: HistoryCursor) =>
-    !cursor || compareEntries(entry, cursor) > 0;
-
+  if (cursor) {
+    return readEntriesAfter(store, cursor, limit);
+  }
   const pageList = await readPageList(store, ownerId);
-  const pages = (pageList.value ?? []).filter(page =>
-    isAfterCursor(getOldestEntry(page)),
-  );
-  if (pages.length === 0) {
+  const pageIds = (pageList.value ?? []).map(page => page.pageId);
+  if (pageIds.length === 0) {
     const isIncomplete = pageList.status === 'unreadable';
     return {entries: [], nextCursor: null, isIncomplete};
   }
-
-  const page = await readPage(store, pages[0].pageId);
-  const remaining = (page.value ?? []).filter(isAfterCursor);
-  const entries = remaining.slice(0, limit);
-  const isIncomplete = page.status !== 'valid';
-  if (remaining.length > limit) {
-    return {entries, nextCursor: entries[limit - 1], isIncomplete};
-  }
-  const nextCursor = pages.length > 1 ? getOldestEntry(pages[0]) : null;
-  return {entries, nextCursor, isIncomplete};
+  return readEntriesAfter(store, {pageIds, lastEntry: null}, limit);
 }
