@@ -1,11 +1,13 @@
-import {screen} from '@testing-library/react-native';
-import {pressButton} from '../../support/renderApp';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {advanceTime, pressButton} from '../../support/renderApp';
 import {
   openHistory,
   openRow,
   searchFor,
   storeConversations,
 } from './historySteps';
+
+const SCROLL_DURATION_MS = 500;
 
 async function openAtTurn(turnNumber: number): Promise<void> {
   const turns = Array.from({length: 60}, (_, index) => ({
@@ -14,6 +16,19 @@ async function openAtTurn(turnNumber: number): Promise<void> {
   await openHistory(await storeConversations([{turns, hasAudio: true}]));
   await searchFor(`sentence ${turnNumber}.`);
   await openRow();
+  await advanceTime(SCROLL_DURATION_MS);
+}
+
+/** Emits the event that a native scroll view sends on reaching its top. */
+async function reportScrollToTop(): Promise<void> {
+  fireEvent.scroll(screen.getByTestId('history-turns'), {
+    nativeEvent: {
+      contentOffset: {x: 0, y: 0},
+      contentSize: {width: 400, height: 3600},
+      layoutMeasurement: {width: 400, height: 900},
+    },
+  });
+  await advanceTime();
 }
 
 test('a distant match opens below the turns that lead up to it', async () => {
@@ -25,6 +40,7 @@ test('a distant match opens below the turns that lead up to it', async () => {
 
 test('"Show earlier turns" leads back to the first turn', async () => {
   await openAtTurn(20);
+  await reportScrollToTop();
 
   await pressButton('Show earlier turns');
 
@@ -36,6 +52,7 @@ test('"Play all" shows the first turn as it plays', async () => {
   await openAtTurn(50);
 
   await pressButton('Play all');
+  await reportScrollToTop();
 
   expect(screen.getByRole('button', {name: 'Pause turn 1'})).toBeOnTheScreen();
 });
