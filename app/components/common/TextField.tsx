@@ -1,5 +1,6 @@
 import {type ReactNode, type Ref, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import type {TextDirection} from '../../../contract/languages';
 import {useInterfaceLanguage} from '../../context/LanguageContext';
 import {useTheme} from '../../context/ThemeContext';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
@@ -7,10 +8,15 @@ import {RADII} from '../../theme/metrics';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 
+/** Unlike Text, TextInput does not mirror its alignment with the layout direction. */
+const TEXT_ALIGNMENTS = {ltr: 'left', rtl: 'right'} as const;
+
 interface TextFieldProps extends TextInputProps {
   label: string;
   /** Leaves `label` to the screen reader, for a field that its placeholder explains. */
   isLabelHidden?: boolean;
+  /** The direction of the typed text, when it is not that of the interface language. */
+  textDirection?: TextDirection;
   icon?: IconName;
   errorMessage?: string;
   /** A control at the end of the field. */
@@ -21,6 +27,7 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   isLabelHidden,
+  textDirection,
   icon,
   errorMessage,
   accessory,
@@ -30,7 +37,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const theme = useTheme();
-  const {direction} = useInterfaceLanguage();
+  const interfaceLanguage = useInterfaceLanguage();
+  const direction = textDirection ?? interfaceLanguage.direction;
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(errorMessage);
 
@@ -56,7 +64,15 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, styles[direction], {color: theme.text}, style]}
+          style={[
+            styles.input,
+            {
+              textAlign: TEXT_ALIGNMENTS[direction],
+              writingDirection: direction,
+              color: theme.text,
+            },
+            style,
+          ]}
         />
         {accessory}
       </View>
@@ -89,7 +105,4 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  // Unlike Text, TextInput does not mirror its alignment with the layout direction.
-  ltr: {textAlign: 'left'},
-  rtl: {textAlign: 'right'},
 });

@@ -46,7 +46,9 @@ export function ComposeForm({
     'typing',
   );
 
-  const language = getLanguage(getSpeakerLanguage(conversation, speaker));
+  const {direction, nativeName} = getLanguage(
+    getSpeakerLanguage(conversation, speaker),
+  );
   const sentence = text.trim();
   const isTooLong = sentence.length > MAX_TEXT_LENGTH;
   const title = t(turnId ? 'compose.editTitle' : 'compose.title');
@@ -87,6 +89,7 @@ export function ComposeForm({
       }>
       {onSpeakerChange && (
         <SegmentedControl
+          isStretched
           label={title}
           segments={SPEAKERS.map(value => ({
             value,
@@ -101,7 +104,7 @@ export function ComposeForm({
         autoFocus
         multiline
         testID="compose-text"
-        label={language.nativeName}
+        label={nativeName}
         isLabelHidden={onSpeakerChange !== undefined}
         placeholder={t('compose.placeholder')}
         value={text}
@@ -109,7 +112,8 @@ export function ComposeForm({
           isTooLong ? t('compose.tooLong', {limit: MAX_TEXT_LENGTH}) : undefined
         }
         onChangeText={setText}
-        style={[styles.input, styles[language.direction]]}
+        textDirection={direction}
+        style={styles.input}
       />
       <View style={styles.counter}>
         <AppText variant="caption" color={isTooLong ? 'danger' : 'textMuted'}>
@@ -138,7 +142,5 @@ const styles = StyleSheet.create({
     fontSize: 22,
     textAlignVertical: 'top',
   },
-  ltr: {textAlign: 'left', writingDirection: 'ltr'},
-  rtl: {textAlign: 'right', writingDirection: 'rtl'},
   counter: {alignItems: 'flex-end'},
 });
