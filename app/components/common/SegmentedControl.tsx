@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {RADII} from '../../theme/metrics';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
@@ -16,6 +17,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   segments: Segment<Value>[];
   value: Value;
+  /** Fills the parent's width. With large text the control always does. */
+  isStretched?: boolean;
   onChange(value: Value): void;
 }
 
@@ -23,9 +26,11 @@ export function SegmentedControl<Value extends string | number>({
   label,
   segments,
   value,
+  isStretched = false,
   onChange,
 }: SegmentedControlProps<Value>) {
   const theme = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <View
       role="radiogroup"
@@ -43,6 +48,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(segment.value)}
             style={[
               styles.segment,
+              (isStretched || hasLargeText) && styles.stretchedSegment,
               isSelected && {backgroundColor: theme.tones.staff.accent},
             ]}>
             <AppText
@@ -69,11 +75,12 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile + 3,
   },
   segment: {
-    flexGrow: 1,
     minWidth: 44,
     minHeight: 38,
     paddingHorizontal: 12,
     borderRadius: RADII.tile,
     justifyContent: 'center',
   },
+  // Unlike in CSS, in Yoga a growing child also widens its parent to the available width.
+  stretchedSegment: {flexGrow: 1},
 });

@@ -17,6 +17,7 @@ export function SubtitleSizePicker({value, onChange}: SubtitleSizePickerProps) {
   return (
     <View style={styles.picker}>
       <SegmentedControl
+        isStretched
         label={t('settings.subtitleSize')}
         segments={SUBTITLE_SIZES.map(size => ({
           value: size,
