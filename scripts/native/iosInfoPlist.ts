@@ -8,6 +8,8 @@ import {findCaptures, type ProjectFiles} from './projectFiles';
 
 const APP_PLIST_PATH = 'ios/Maju/Info.plist';
 const WIDGET_PLIST_PATH = 'ios/MajuWidget/Info.plist';
+/** The icon pod copies this file into the app, and iOS loads it only if `UIAppFonts` lists it. */
+const ICON_FONT_FILE_NAME = 'Ionicons.ttf';
 
 export const USAGE_DESCRIPTION_KEYS = IOS_PERMISSIONS.map(
   name => `NS${name}UsageDescription`,
@@ -17,6 +19,7 @@ interface InfoPlist {
   CFBundleURLTypes?: {CFBundleURLSchemes: string[]}[];
   NSAppTransportSecurity?: {NSAllowsArbitraryLoads?: boolean};
   NSExtension?: {NSExtensionPointIdentifier?: string};
+  UIAppFonts?: string[];
   UIApplicationSceneManifest?: {
     UISceneConfigurations: {
       UIWindowSceneSessionRoleApplication: {UISceneDelegateClassName: string}[];
@@ -51,6 +54,11 @@ export function checkIosInfoPlists(files: ProjectFiles): string[] {
       `${APP_PLIST_PATH} URL schemes`,
       [URL_SCHEME],
       schemes ?? [],
+    ),
+    ...findMissing(
+      `${APP_PLIST_PATH} UIAppFonts`,
+      [ICON_FONT_FILE_NAME],
+      app.UIAppFonts ?? [],
     ),
     ...findMismatches(APP_PLIST_PATH, {
       NSAllowsArbitraryLoads: {

@@ -65,6 +65,12 @@ test.each([
     'setup_permissions: Microphone is missing',
   ],
   [
+    'the iOS icon font',
+    INFO_PLIST,
+    /<string>Ionicons.ttf<\/string>/,
+    'UIAppFonts: Ionicons.ttf is missing',
+  ],
+  [
     'the Android URL scheme',
     MANIFEST,
     /<data android:scheme[^>]*>/,
