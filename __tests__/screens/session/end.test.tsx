@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {BackHandler, Platform} from 'react-native';
+import {BackHandler, Modal, Platform} from 'react-native';
 import {createTestServices} from '../../support/createTestServices';
 import {advanceTime, pressButton} from '../../support/renderApp';
 import {
@@ -33,6 +33,12 @@ test('End waits for the sentence in progress', async () => {
   await advanceTime(1000);
 
   expect(screen.getByTestId('end-sheet')).toHaveTextContent(/1 turn ·/);
+});
+
+test('the End sheet has no native transition, during which iOS refuses the next sheet', async () => {
+  await openEndSheet();
+
+  expect(screen.UNSAFE_getByType(Modal).props.animationType).toBe('none');
 });
 
 test('Save text saves the conversation without its recordings', async () => {

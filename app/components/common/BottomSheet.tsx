@@ -45,28 +45,41 @@ export function BottomSheet({
   const t = useAppTranslation('common');
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReduceMotion();
-  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  const [progress] = useState(() => new Animated.Value(0));
+  const [translateY] = useState(() =>
+    progress.interpolate({
+      inputRange: [0, 1],
+      outputRange: [SLIDE_DISTANCE, 0],
+    }),
+  );
   const [dragStartY, setDragStartY] = useState(0);
 
   useEffect(() => {
-    Animated.timing(translateY, {
-      toValue: 0,
+    Animated.timing(progress, {
+      toValue: 1,
       duration: isMotionReduced ? 0 : MOTION_DURATION_MS,
       useNativeDriver: true,
     }).start();
-  }, [isMotionReduced, translateY]);
+  }, [isMotionReduced, progress]);
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS refuses to present the next sheet during an animated dismissal.
+      animationType="none"
       aria-label={title}
       onRequestClose={() => onClose?.()}>
       <LanguageScope
         language={useInterfaceLanguage().tag}
-        style={[styles.backdrop, {backgroundColor: theme.backdrop}]}>
+        style={styles.overlay}>
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            {backgroundColor: theme.backdrop, opacity: progress},
+          ]}
+        />
         {onClose && (
           <Pressable
             role="button"
@@ -132,7 +145,7 @@ export function BottomSheet({
 }
 
 const styles = StyleSheet.create({
-  backdrop: {flex: 1, alignItems: 'center', justifyContent: 'flex-end'},
+  overlay: {flex: 1, alignItems: 'center', justifyContent: 'flex-end'},
   container: {flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH},
   sheet: {
     flexShrink: 1,
