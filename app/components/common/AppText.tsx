@@ -31,6 +31,10 @@ export function AppText({
   const theme = useTheme();
   const interfaceLanguage = useInterfaceLanguage();
   const {code} = language ? getLanguage(language) : interfaceLanguage;
+  // With a fixed line height, a rounding error can make iOS shrink the text to 4 points.
+  const lineHeight = textProps.adjustsFontSizeToFit
+    ? undefined
+    : getLineHeight(fontSize, code);
   return (
     <Text
       accessibilityLanguage={code}
@@ -43,7 +47,7 @@ export function AppText({
         {
           color: getColor(theme, color),
           fontSize,
-          lineHeight: getLineHeight(fontSize, code),
+          lineHeight,
           writingDirection: interfaceLanguage.direction,
         },
         style,
