@@ -49,6 +49,8 @@ export function AppNavigator() {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // On iOS 26 the back swipe can start anywhere, and would cancel a held mic or a row swipe.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'none' : 'default',
         }}>
         {isStaff ? (

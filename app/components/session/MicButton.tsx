@@ -89,6 +89,7 @@ export function MicButton({speaker, showsLanguage = false}: MicButtonProps) {
       aria-label={`${instruction}: ${language.nativeName}`}
       accessibilityLanguage={code}
       disabled={isOtherMicOpen || !isAvailable}
+      cancelable={false}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       {...pressHandlers}
       style={({pressed}) => [

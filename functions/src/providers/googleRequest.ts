@@ -23,7 +23,7 @@ export async function sendGoogleRequest<Response>(
   send: (callOptions: {retry: null}) => Promise<Response>,
 ): Promise<Response> {
   // The clients' REST transport ignores their own `timeout` option.
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(
       reject,
