@@ -1,4 +1,7 @@
+import {RECONNECT_TIMEOUT_MS} from '../../../app/interpretation/connection/ConnectionMonitor';
 import {endSession} from '../../../app/redux/thunks/sessionThunks';
+import {BackendError} from '../../../app/services/interfaces/backend';
+import {HEARTBEAT_INTERVAL_MS} from '../../../contract/limits';
 import {createTestRoomServer} from '../../support/testRooms';
 import {advanceTime, startTestRoom} from './testPhone';
 
@@ -84,6 +87,28 @@ test('listeners that died in an outage between two calls are reopened', async ()
 
   expect(host.getSourceTexts()).toEqual(['hola']);
   expect(host.getSession().connection).toBe('connected');
+});
+
+test('listeners that died before the partner ended still deliver the last turn', async () => {
+  const {host, guest} = await startTestRoom();
+  host.setBackendReachable(false);
+  host.setBackendReachable(true);
+  await guest.typeText('B', 'hola');
+  await guest.dispatch(endSession('saveText'));
+
+  await advanceTime(21_000);
+
+  expect(host.getSourceTexts()).toEqual(['hola']);
+  expect(host.getSession().room?.mayBeMissingTurns).toBe(false);
+});
+
+test('a guest whose account is refused loses the connection', async () => {
+  const {guest} = await startTestRoom();
+  guest.rooms.call = () => Promise.reject(new BackendError('accountInactive'));
+
+  await advanceTime(HEARTBEAT_INTERVAL_MS + RECONNECT_TIMEOUT_MS);
+
+  expect(guest.getSession().connection).toBe('lost');
 });
 
 test('ending shows the partner that the room is closed, with no turn missing', async () => {

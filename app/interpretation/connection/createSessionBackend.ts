@@ -19,6 +19,10 @@ export function createSessionBackend(
         reportOutage();
       } else if (reason === 'unauthenticated' || reason === 'accountInactive') {
         store.requestAccountCheck();
+        // A refused member is cut off from the room, and no account check signs a guest out.
+        if (roomId !== null) {
+          reportOutage();
+        }
       }
       throw error;
     });

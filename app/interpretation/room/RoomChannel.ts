@@ -46,7 +46,7 @@ export class RoomChannel {
     this.receiver = new RoomReceiver(context, log, this.sendQueue);
     this.presence = new RoomPresence(context, roomId, {
       onPartnerChange: status => this.updateStatus(status),
-      onRoomClosed: () => this.markClosed(),
+      onRoomClosed: () => this.applyClosedHeartbeat(),
       onListenerStalled: options.onOutage,
     });
   }
@@ -174,6 +174,14 @@ export class RoomChannel {
       this.unsubscribe();
       this.endMarker.resolve();
       this.confirmEndMarker();
+    }
+  }
+
+  /** Listeners that have missed the close may be dead, and the last turns may still be on the server. */
+  private applyClosedHeartbeat(): void {
+    if (!this.isClosed) {
+      this.markClosed();
+      this.options.onOutage();
     }
   }
 
