@@ -27,20 +27,25 @@ export function useSessionEnd() {
   );
 
   const requestEnd = useCallback(async () => {
+    // The back button and the back swipe stay enabled while an earlier request is pending.
+    if (step.name !== 'talking') {
+      return;
+    }
     setStep({name: 'finishingSentence'});
     try {
       const {turnCount, audio} = await dispatch(prepareSessionEnd());
       if (turnCount > 0) {
         setStep({name: 'choosing', audio});
       } else {
+        // This saves nothing, unless the partner's first turn arrives while the room closes.
         // With no turn to lose, a storage failure must not trap the user on this screen.
-        await submitChoice('discard').catch(() => setStep({name: 'ended'}));
+        await submitChoice('saveText').catch(() => setStep({name: 'ended'}));
       }
     } catch {
       // The recordings could not be listed. The sheet still offers the text, and reports its own failures.
       setStep({name: 'choosing', audio: {turnCount: 0, sizeBytes: 0}});
     }
-  }, [dispatch, submitChoice]);
+  }, [dispatch, step.name, submitChoice]);
 
   usePreventRemove(step.name !== 'ended', requestEnd);
 
