@@ -32,6 +32,7 @@ export class Session {
   private ending: Promise<void> | null = null;
   /** True from the start of a suspension, which cannot fail. */
   isSuspended = false;
+  isPreparingEnd = false;
 
   constructor(context: SessionContext, createPrefetcher: PrefetcherFactory) {
     const backend = createSessionBackend(context, this.connection);
@@ -68,26 +69,36 @@ export class Session {
     speaker: Speaker,
     isDeclined: boolean,
   ): Promise<void> {
-    const {recording, mic, log} = this.parts;
-    recording.setDeclined(speaker, isDeclined);
-    if (!isDeclined) {
-      return;
+    this.parts.recording.setDeclined(speaker, isDeclined);
+    if (isDeclined) {
+      await this.removeRecordings(speaker);
     }
-    // A recognition cannot stop recording and stay open.
-    if (this.context.store.getState().mic?.speaker === speaker) {
-      await mic.closeMic();
+  }
+
+  /** Stops recording both speakers for good. The next write, or End, repeats a deletion that fails. */
+  disableRecording(): void {
+    const {recording} = this.context.store.getState();
+    for (const speaker of ['A', 'B'] as const) {
+      if (recording[speaker] !== 'unavailable') {
+        this.parts.recording.disable(speaker);
+        this.removeRecordings(speaker).catch(ignoreError);
+      }
     }
-    await log.removeSpeakerAudio(speaker);
   }
 
   async prepareEnd(): Promise<EndSummary> {
     const {conversation, services} = this.context;
-    await this.finishOpenTurns();
-    await this.parts.writer.flush().catch(ignoreError);
-    return {
-      audio: await services.conversations.getAudioUsage(conversation),
-      turnCount: this.getTurnCount(),
-    };
+    this.isPreparingEnd = true;
+    try {
+      await this.finishOpenTurns();
+      await this.parts.writer.flush().catch(ignoreError);
+      return {
+        audio: await services.conversations.getAudioUsage(conversation),
+        turnCount: this.getTurnCount(),
+      };
+    } finally {
+      this.isPreparingEnd = false;
+    }
   }
 
   /** Rejects, and leaves the session running, when storage fails. */
@@ -143,6 +154,15 @@ export class Session {
     ]);
     await writer.flush().catch(ignoreError);
     await writer.close(async () => {});
+  }
+
+  private async removeRecordings(speaker: Speaker): Promise<void> {
+    const {mic, log} = this.parts;
+    // A recognition cannot stop recording and stay open.
+    if (this.context.store.getState().mic?.speaker === speaker) {
+      await mic.closeMic();
+    }
+    await log.removeSpeakerAudio(speaker);
   }
 
   private async finishOpenTurns(): Promise<void> {

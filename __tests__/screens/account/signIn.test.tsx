@@ -91,6 +91,15 @@ test('an account that no institution lists is not left signed in', async () => {
   expect(services.auth.currentUser.get()).toBeNull();
 });
 
+test("a failed sign-in keeps the phone's anonymous account", async () => {
+  const services = await renderApp({staff: null});
+  const guest = await services.auth.signInAnonymously();
+
+  await submitSignIn(TEST_STAFF.email, 'wrong');
+
+  expect(services.auth.currentUser.get()).toEqual(guest);
+});
+
 test('the stored profile opens Home offline', async () => {
   const services = createTestServices();
   services.auth.refreshToken = () =>

@@ -86,6 +86,18 @@ test('preparing the end outlasts neither a hung recognizer nor a hung translatio
   expect(await summary).toMatchObject({turnCount: 1});
 });
 
+test('no mic opens while the end is being prepared', async () => {
+  const phone = await startTestSession({settings: {micMode: 'toggle'}});
+  phone.delayNextTranslation(2000);
+  await phone.typeText('A', 'goodbye');
+  phone.dispatch(prepareSessionEnd());
+  await advanceTime(1000);
+
+  await phone.press('B');
+
+  expect(phone.getSession().mic).toBeNull();
+});
+
 test('the session can continue after preparing the end', async () => {
   const phone = await startTestSession();
   await phone.dispatch(prepareSessionEnd());

@@ -1,10 +1,12 @@
+import {verifyAccount} from '../../../app/redux/thunks/accountThunks';
 import {
   endSession,
   prepareSessionEnd,
   setRecordingDeclined,
 } from '../../../app/redux/thunks/sessionThunks';
+import {TEST_PROFILE} from '../../support/testBackend';
 import {createTestDevice} from '../../support/testDevice';
-import {advanceTime, startTestSession} from './testPhone';
+import {advanceTime, startTestSession, type TestPhone} from './testPhone';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -39,6 +41,23 @@ test("a turn's audio starts where the previous one's ended", async () => {
   expect(phone.getTurns()).toMatchObject([
     {audioStartMs: 0, audioEndMs: 1700},
     {audioStartMs: 1700, audioEndMs: 4000},
+  ]);
+});
+
+test('words that are recognized long after the release have audio', async () => {
+  const phone = await startTestSession();
+  phone.recognizer.endDelayMs = 1500;
+  await phone.press('A');
+  await advanceTime(2000);
+  phone.recognizer.emitResult('take two');
+  await phone.release('A');
+  await advanceTime(1000);
+
+  phone.recognizer.emitResult('take two every day', true);
+
+  expect(phone.getTurns()).toMatchObject([
+    {sourceText: 'take two', audioStartMs: 0, audioEndMs: 2000},
+    {sourceText: 'every day', audioStartMs: 0, audioEndMs: 2000},
   ]);
 });
 
@@ -133,4 +152,55 @@ test('a deletion that failed is repeated before the audio is saved', async () =>
   await phone.dispatch(endSession('saveAudio'));
 
   expect(phone.fileSystem.listFiles()).toHaveLength(1);
+});
+
+test('declining deletes the recordings although no turn can be written', async () => {
+  const phone = await startTestSession();
+  await phone.speak('B', 'hola');
+  jest
+    .spyOn(phone.keyValueStore, 'setMany')
+    .mockRejectedValue(new Error('disk full'));
+
+  await phone.dispatch(setRecordingDeclined('B', true));
+
+  expect(phone.fileSystem.listFiles()).toEqual([]);
+});
+
+describe('a refreshed profile that forbids audio', () => {
+  async function refreshProfile(phone: TestPhone) {
+    phone.services.institutions.fetchProfile = async () => ({
+      ...TEST_PROFILE,
+      audioSaveAllowed: false,
+    });
+    await phone.dispatch(verifyAccount());
+    await advanceTime();
+  }
+
+  test('deletes the recordings of the running session', async () => {
+    const phone = await startTestSession();
+    await phone.speak('A', 'hello');
+    await phone.speak('B', 'hola');
+
+    await refreshProfile(phone);
+
+    expect(phone.fileSystem.listFiles()).toEqual([]);
+  });
+
+  test('stops the recording of later presses', async () => {
+    const phone = await startTestSession();
+    await refreshProfile(phone);
+
+    await phone.speak('B', 'hola');
+
+    expect(phone.recognizer.requests[0].recordingPath).toBeNull();
+  });
+
+  test('leaves the mic of a session without recording open', async () => {
+    const phone = await startTestSession({}, {audioSaveAllowed: false});
+    await phone.press('A');
+
+    await refreshProfile(phone);
+
+    expect(phone.getSession().mic?.status).toBe('open');
+  });
 });

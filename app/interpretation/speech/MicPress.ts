@@ -141,10 +141,14 @@ export class MicPress {
     const replacedTurnIds = this.sentences
       .splice(index)
       .flatMap(sentence => sentence.turnIds);
-    // Text lags speech, so the only safe start is the end of the previous sentence.
-    const audioStartMs = this.sentences[index - 1]?.audioEndMs ?? 0;
     const endedAt = this.releasedAt ?? this.lastWordAt + AUDIO_END_PADDING_MS;
-    const audioEndMs = Math.max(audioStartMs, endedAt - this.openedAt);
+    const audioEndMs = Math.max(0, endedAt - this.openedAt);
+    // Text lags speech, so the only safe start is the end of an earlier sentence.
+    // Sentences that are finished after the release all end at it, and share their audio.
+    const earlierEndsMs = this.sentences
+      .map(sentence => sentence.audioEndMs)
+      .filter(endMs => endMs < audioEndMs);
+    const audioStartMs = Math.max(0, ...earlierEndsMs);
     const audioPath = this.recordingPath;
     const turnIds = this.pipeline.submitSentence({
       speaker: this.speaker,

@@ -34,6 +34,10 @@ export class RecordingController {
     }
   }
 
+  disable(speaker: Speaker): void {
+    this.setStatus(speaker, 'unavailable');
+  }
+
   private async allocatePath(speaker: Speaker): Promise<string | null> {
     const {conversation, services} = this.context;
     // Android's recorder reports no disk error, so a full disk must be found first.

@@ -59,8 +59,12 @@ export class TurnWriter {
     if (this.isClosed) {
       return;
     }
+    // A full disk fails the write, and must not keep a declined recording.
+    await this.writePendingTurns().finally(() => this.removePendingAudio());
+  }
+
+  private async removePendingAudio(): Promise<void> {
     const {conversation, services} = this.context;
-    await this.writePendingTurns();
     for (const speaker of this.pendingAudioRemovals) {
       await services.conversations.removeSpeakerAudio(conversation, speaker);
       this.pendingAudioRemovals.delete(speaker);

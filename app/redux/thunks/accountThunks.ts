@@ -7,7 +7,7 @@ import {
   staffAccountLoaded,
 } from '../slices/accountSlice';
 import type {AppThunk} from '../thunkTypes';
-import {suspendSession} from './sessionThunks';
+import {disableRecording, suspendSession} from './sessionThunks';
 
 function toAccountProblem(error: unknown): AccountProblem {
   if (error instanceof InstitutionRecordError) {
@@ -33,8 +33,9 @@ export function signIn(
   return async (dispatch, _getState, {services}) => {
     const {auth, institutions, preferences} = services;
     dispatch(accountProblemChanged(null));
+    let uid: string | undefined;
     try {
-      const {uid} = await auth.signInWithPassword(email, password);
+      uid = (await auth.signInWithPassword(email, password)).uid;
       const account: StaffAccount = {
         uid,
         email,
@@ -43,7 +44,10 @@ export function signIn(
       await preferences.writeStaffAccount(account);
       dispatch(staffAccountLoaded(account));
     } catch (error) {
-      await auth.signOut();
+      // Without `uid`, the current user is at most a guest, whose room membership depends on it.
+      if (uid) {
+        await auth.signOut();
+      }
       dispatch(signedOut(toAccountProblem(error)));
     }
   };
@@ -79,6 +83,9 @@ export function verifyAccount(): AppThunk<Promise<void>> {
       };
       if (isStillSignedIn()) {
         dispatch(staffAccountLoaded(account));
+        if (!account.profile.audioSaveAllowed) {
+          dispatch(disableRecording());
+        }
         await services.preferences.writeStaffAccount(account);
       }
     } catch (error) {

@@ -95,9 +95,12 @@ export function startSession(options: SessionOptions): AppThunk {
 
 /** Call on press-in in hold mode, and on each tap in toggle mode. */
 export function pressMic(speaker: Speaker): AppThunk {
-  return createControlThunk(({parts}, state) =>
-    parts.mic.pressMic({speaker, mode: selectMicMode(state)}),
-  );
+  return createControlThunk(({parts, isPreparingEnd}, state) => {
+    // The mic would stay open behind the End sheet.
+    if (!isPreparingEnd) {
+      parts.mic.pressMic({speaker, mode: selectMicMode(state)});
+    }
+  });
 }
 
 /** Call on press-out. It does not close a toggled mic. */
@@ -163,6 +166,15 @@ export function setRecordingDeclined(
       () => false,
     ),
   );
+}
+
+/** Applies the staff's own institution's policy, which does not govern a room that they joined as a guest. */
+export function disableRecording(): AppThunk {
+  return createControlThunk((session, state) => {
+    if (state.session.conversation?.ownerSpeaker === 'A') {
+      session.disableRecording();
+    }
+  });
 }
 
 export function retryConnection(): AppThunk {
