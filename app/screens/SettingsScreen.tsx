@@ -57,6 +57,7 @@ export function SettingsScreen() {
         </ListRow>
         <Divider />
         <ListRow
+          hasNarrowControl
           icon="volume-high-outline"
           title={t('settings.autoRead')}
           description={t('settings.autoReadDescription')}>

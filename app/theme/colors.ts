@@ -14,6 +14,7 @@ export interface Theme {
   accentForeground: string;
   backdrop: string;
   cardShadow: string;
+  floatingShadow: string;
   /** `accent` has a contrast of at least 4.5 on `tint`, `card`, `background` and both panes. */
   tones: Record<Tone, {accent: string; tint: string}>;
   panes: Record<Speaker, string>;
@@ -29,6 +30,7 @@ export const LIGHT_THEME: Theme = {
   accentForeground: '#FFFFFF',
   backdrop: 'rgba(18, 18, 42, 0.52)',
   cardShadow: '0 1px 3px rgba(44, 44, 71, 0.08)',
+  floatingShadow: '0 6px 20px rgba(44, 44, 71, 0.24)',
   tones: {
     staff: {accent: '#2468C4', tint: '#EAF1FD'},
     visitor: {accent: '#6A3DE8', tint: '#E6DEFD'},
@@ -50,6 +52,7 @@ export const DARK_THEME: Theme = {
   accentForeground: '#12122A',
   backdrop: 'rgba(0, 0, 0, 0.62)',
   cardShadow: '0 1px 3px rgba(0, 0, 0, 0.24)',
+  floatingShadow: '0 6px 20px rgba(0, 0, 0, 0.6)',
   tones: {
     staff: {accent: '#7DB3F5', tint: '#1F3358'},
     visitor: {accent: '#B9A2FF', tint: '#352B66'},

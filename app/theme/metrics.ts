@@ -2,6 +2,8 @@ export const PAGE_MARGIN = 20;
 /** Keeps lines and cards readable on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;
 export const MAX_SESSION_WIDTH = 840;
+/** Below this window width, controls use their compact form. */
+export const NARROW_WIDTH = 360;
 export const MIN_TOUCH_SIZE = 44;
 
 export const RADII = {

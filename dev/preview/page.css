@@ -16,12 +16,9 @@ body,
   flex-direction: column;
 }
 
-/* A phone draws no scrollbar gutter, and no focus ring around a text field. */
+/* A phone draws no scrollbar gutter, and no focus ring. */
 .phone * {
   scrollbar-width: none;
-}
-
-.phone :is(input, textarea) {
   outline: none;
 }
 

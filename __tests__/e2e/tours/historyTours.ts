@@ -135,4 +135,12 @@ export const tourDamagedHistory: Tour = async context => {
 
   await phone.getButton(t('history:rename.add')).click();
   await inspect('history-rename');
+
+  const unreadableSeed = createTestRepository();
+  await unreadableSeed.storeSaved({id: 'unreadable', ownerId});
+  unreadableSeed.corruptRecords('v1/page');
+  await seedConversations(phone, unreadableSeed);
+  await openHistory(context);
+  await expect(phone.getText(t('history:loadFailed.title'))).toBeVisible();
+  await inspect('history-load-failed');
 };

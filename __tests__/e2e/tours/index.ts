@@ -2,6 +2,7 @@ import * as accountTours from './accountTours';
 import * as historyTours from './historyTours';
 import * as roomsTours from './roomsTours';
 import * as sessionTours from './sessionTours';
+import * as speechTours from './speechTours';
 import type {Tour} from './types';
 
 export const TOURS: Record<string, Tour> = {
@@ -9,4 +10,5 @@ export const TOURS: Record<string, Tour> = {
   ...historyTours,
   ...roomsTours,
   ...sessionTours,
+  ...speechTours,
 };

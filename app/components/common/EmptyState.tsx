@@ -1,6 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import type {Tone} from '../../theme/colors';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -20,14 +21,17 @@ export function EmptyState({
   tone = 'staff',
   children,
 }: EmptyStateProps) {
+  const backgroundColor = useTheme().tones[tone].tint;
+  const hasLargeText = useHasLargeText();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>
-      <View
-        style={[styles.circle, {backgroundColor: useTheme().tones[tone].tint}]}>
-        <Icon name={icon} size={52} color={tone} />
-      </View>
+      {!hasLargeText && (
+        <View style={[styles.circle, {backgroundColor}]}>
+          <Icon name={icon} size={52} color={tone} />
+        </View>
+      )}
       <AppText
         role="heading"
         variant="title"

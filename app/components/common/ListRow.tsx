@@ -1,5 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {useHasLargeText} from '../../hooks/useHasLargeText';
 import type {Tone} from '../../theme/colors';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -14,6 +15,8 @@ interface ListRowProps extends PropsWithChildren {
   /** Muted text at the end of the row. `children` go in the same position. */
   value?: string;
   tone?: Tone;
+  /** Keeps `children` beside the labels, which wrap instead. Large text still moves them below. */
+  hasNarrowControl?: boolean;
   isStrong?: boolean;
   isLoading?: boolean;
   disabled?: boolean;
@@ -29,6 +32,7 @@ export function ListRow({
   description,
   value,
   tone,
+  hasNarrowControl,
   isStrong,
   isLoading,
   disabled,
@@ -37,11 +41,16 @@ export function ListRow({
   testID,
   children,
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      <IconTile icon={icon} tone={tone} />
+      {!hasLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.body}>
-        <View style={styles.labels}>
+        <View
+          style={[
+            styles.labels,
+            hasNarrowControl && !hasLargeText && styles.wrappingLabels,
+          ]}>
           <AppText
             variant={isStrong ? 'bodyStrong' : 'bodyMedium'}
             color={tone === 'danger' ? 'danger' : 'text'}>
@@ -105,4 +114,5 @@ const styles = StyleSheet.create({
     rowGap: 8,
   },
   labels: {maxWidth: '100%', gap: 1},
+  wrappingLabels: {flex: 1},
 });

@@ -19,6 +19,8 @@ interface SegmentedControlProps<Value> {
   value: Value;
   /** Fills the parent's width. With large text the control always does. */
   isStretched?: boolean;
+  /** True where the control is on the page background instead of a card. */
+  isOnPage?: boolean;
   onChange(value: Value): void;
 }
 
@@ -27,6 +29,7 @@ export function SegmentedControl<Value extends string | number>({
   segments,
   value,
   isStretched = false,
+  isOnPage = false,
   onChange,
 }: SegmentedControlProps<Value>) {
   const theme = useTheme();
@@ -35,7 +38,10 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.control, {backgroundColor: theme.background}]}>
+      style={[
+        styles.control,
+        {backgroundColor: isOnPage ? theme.card : theme.background},
+      ]}>
       {segments.map(segment => {
         const isSelected = segment.value === value;
         return (

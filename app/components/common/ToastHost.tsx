@@ -6,6 +6,7 @@ import Toast, {
 } from 'react-native-toast-message';
 import {useTheme} from '../../context/ThemeContext';
 import {MAX_CONTENT_WIDTH, PAGE_MARGIN, RADII} from '../../theme/metrics';
+import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import {Banner} from './Banner';
 import {LanguageScope} from './LanguageScope';
 
@@ -16,14 +17,23 @@ export interface ToastContent {
 }
 
 function ToastBody({tone, message, language}: ToastContent) {
-  const {cardShadow} = useTheme();
+  const {floatingShadow, tones} = useTheme();
   return (
     <LanguageScope language={language} style={styles.toast}>
-      <View style={[styles.shadow, {boxShadow: cardShadow}]}>
+      <View
+        style={[
+          styles.frame,
+          {
+            borderColor: tones[tone].accent,
+            backgroundColor: tones[tone].tint,
+            boxShadow: floatingShadow,
+          },
+        ]}>
         <Banner
           tone={tone}
           message={message}
           icon={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         />
       </View>
     </LanguageScope>
@@ -50,5 +60,5 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: {maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: PAGE_MARGIN},
-  shadow: {borderRadius: RADII.input},
+  frame: {borderWidth: 1, borderRadius: RADII.input + 1},
 });

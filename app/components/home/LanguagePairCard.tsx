@@ -1,11 +1,12 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {getLanguage} from '../../../contract/languages';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useHasLargeText} from '../../hooks/useHasLargeText';
 import {useUpdateSettings} from '../../hooks/useUpdateSettings';
 import {useAppSelector} from '../../redux/hooks';
+import {NARROW_WIDTH} from '../../theme/metrics';
 import type {LanguagePair} from '../../types/settings';
 import {setPairLanguage, swapPair} from '../../utils/languagePair';
 import {AppText} from '../common/AppText';
@@ -31,6 +32,7 @@ export function LanguagePairCard({pair, languages}: LanguagePairCardProps) {
   const {formatLanguageName} = useFormatters();
   const updateSettings = useUpdateSettings();
   const hasLargeText = useHasLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const languagesWithoutRecognizer = useAppSelector(
     state => state.settings.languagesWithoutRecognizer,
   );
@@ -61,7 +63,12 @@ export function LanguagePairCard({pair, languages}: LanguagePairCardProps) {
 
   return (
     <>
-      <Card style={[styles.card, !hasLargeText && styles.row]}>
+      <Card
+        style={[
+          styles.card,
+          !hasLargeText && styles.row,
+          isNarrow && styles.narrow,
+        ]}>
         {renderPicker('mine')}
         <IconButton
           icon={hasLargeText ? 'swap-vertical' : 'swap-horizontal'}
@@ -102,6 +109,7 @@ export function LanguagePairCard({pair, languages}: LanguagePairCardProps) {
 const styles = StyleSheet.create({
   card: {alignItems: 'center', paddingHorizontal: 16},
   row: {flexDirection: 'row', gap: 14},
+  narrow: {columnGap: 6, paddingHorizontal: 12},
   picker: {gap: 2, paddingVertical: 14},
   fullWidth: {width: '100%'},
   halfWidth: {flex: 1},

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {getLanguage} from '../../../contract/languages';
 import {useTheme} from '../../context/ThemeContext';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
@@ -15,8 +15,8 @@ import {PaneFrame} from '../session/PaneFrame';
 import {Subtitle} from '../session/Subtitle';
 import {TurnCard} from '../session/TurnCard';
 
-/** The preview's width relative to the session screen's. */
-const PREVIEW_SCALE = 0.85;
+/** At this window height the preview shows subtitles at full size. A shorter window scales them down, to keep Start in view. */
+const FULL_SCALE_HEIGHT = 1000;
 
 type SampleKey = 'sample' | 'sampleGreeting';
 
@@ -24,6 +24,7 @@ export function LayoutPreview({pair}: {pair: LanguagePair}) {
   const t = useAppTranslation('account');
   const {t: tSession} = useTranslation('session');
   const theme = useTheme();
+  const scale = Math.min(1, useWindowDimensions().height / FULL_SCALE_HEIGHT);
   const layout = useAppSelector(state => state.settings.layout);
   const languages: Record<Speaker, string> = {A: pair.mine, B: pair.visitor};
 
@@ -36,7 +37,7 @@ export function LayoutPreview({pair}: {pair: LanguagePair}) {
     return (
       <Subtitle
         emphasis={emphasis}
-        scale={PREVIEW_SCALE}
+        scale={scale}
         language={language}
         text={tSession(key, {lng: getLanguage(language).code})}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}

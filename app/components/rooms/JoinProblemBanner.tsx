@@ -1,4 +1,5 @@
 import {useAppTranslation} from '../../hooks/useAppTranslation';
+import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import type {JoinProblem} from '../../types/rooms';
 import {Banner} from '../common/Banner';
 
@@ -24,5 +25,11 @@ export function JoinProblemBanner({problem}: {problem: JoinProblem}) {
     }
   }
 
-  return <Banner tone="danger" message={getMessage()} />;
+  return (
+    <Banner
+      tone="danger"
+      message={getMessage()}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    />
+  );
 }

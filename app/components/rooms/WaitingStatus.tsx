@@ -55,6 +55,7 @@ export function WaitingStatus({state, onRetryConnection}: WaitingStatusProps) {
         <Banner
           tone="warning"
           icon="cloud-offline-outline"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           message={tSession('status.reconnecting')}
         />
       );
@@ -63,6 +64,7 @@ export function WaitingStatus({state, onRetryConnection}: WaitingStatusProps) {
         <Banner
           tone="danger"
           icon="cloud-offline-outline"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           message={tSession('status.lost')}
           actions={[{label: tCommon('retry'), onPress: onRetryConnection}]}
         />

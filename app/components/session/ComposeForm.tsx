@@ -90,6 +90,7 @@ export function ComposeForm({
       {onSpeakerChange && (
         <SegmentedControl
           isStretched
+          isOnPage
           label={title}
           segments={SPEAKERS.map(value => ({
             value,

@@ -2,12 +2,9 @@ import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
 import type {Tone} from '../../theme/colors';
-import {RADII} from '../../theme/metrics';
+import {NARROW_WIDTH, RADII} from '../../theme/metrics';
 import {AppText} from '../common/AppText';
 import {Icon, type IconName} from '../common/Icon';
-
-/** Below this window width the label goes beneath the icon, where it has the pill's full width. */
-const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
 const SIZES = {
   regular: {
@@ -15,6 +12,7 @@ const SIZES = {
     fontSize: 16,
     shape: {flexDirection: 'row', minHeight: 64, gap: 8, paddingHorizontal: 14},
   },
+  // The label goes beneath the icon, where it has the pill's full width.
   narrow: {
     iconSize: 20,
     fontSize: 13,
@@ -51,7 +49,7 @@ export function MicPill({
 }: MicPillProps) {
   const {accent, tint} = useTheme().tones[tone];
   const buttonSize =
-    useWindowDimensions().width < MIN_SIDE_BY_SIDE_WIDTH ? 'narrow' : 'regular';
+    useWindowDimensions().width < NARROW_WIDTH ? 'narrow' : 'regular';
   const {iconSize, fontSize, shape} = SIZES[isPreview ? 'preview' : buttonSize];
   const color = isMuted ? tone : 'accentForeground';
   return (

@@ -1,23 +1,17 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSessionView} from '../../context/SessionContext';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useReadAloud} from '../../hooks/useReadAloud';
-import {useAppDispatch, useAppSelector} from '../../redux/hooks';
-import {setRecordingDeclined} from '../../redux/thunks/sessionThunks';
+import {
+  type NoticeLine,
+  useVisitorNoticeLines,
+} from '../../hooks/useVisitorNoticeLines';
+import {useAppSelector} from '../../redux/hooks';
 import {SPEAKER_TONES} from '../../theme/colors';
 import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import type {Speaker} from '../../types/conversation';
 import {AppText} from '../common/AppText';
-import {Banner} from '../common/Banner';
-import {Icon, type IconName} from '../common/Icon';
-import {PillButton} from '../common/PillButton';
-
-interface NoticeLine {
-  icon: IconName;
-  text: string;
-}
+import {Icon} from '../common/Icon';
 
 function NoticeText({
   speaker,
@@ -81,75 +75,13 @@ function StaffNotice() {
 
 function VisitorNotice() {
   const t = useAppTranslation('session');
-  const dispatch = useAppDispatch();
-  const {langB} = useSessionView();
-  const recording = useAppSelector(state => state.session.recording.B);
-  const [hasDeletionFailed, setHasDeletionFailed] = useState(false);
-  const isDeclined = recording === 'declined';
-  const canDecline = recording !== 'unavailable';
-
-  const lines: NoticeLine[] = [
-    {icon: 'language', text: t('notice.automatic')},
-    {icon: 'cloud-outline', text: t('notice.outsideServices')},
-  ];
-  if (canDecline) {
-    lines.push(
-      isDeclined
-        ? {icon: 'mic-off-outline', text: t('notice.audioDeclined')}
-        : {icon: 'mic-outline', text: t('notice.audioMayBeSaved')},
-    );
-  }
-  const {hasVoice, status, toggleReading} = useReadAloud(
-    'notice',
-    lines.map(line => line.text).join(' '),
-    langB,
-  );
-  const isReading = status === 'loading' || status === 'playing';
-
-  async function toggleDeclined() {
-    setHasDeletionFailed(
-      !(await dispatch(setRecordingDeclined('B', !isDeclined))),
-    );
-  }
-
+  const lines = useVisitorNoticeLines();
   return (
-    <>
-      <NoticeText speaker="B" title={t('notice.visitorTitle')} lines={lines} />
-      <View style={styles.actions}>
-        {hasVoice && (
-          <PillButton
-            tone={status === 'failed' ? 'danger' : 'visitor'}
-            icon={isReading ? 'stop' : 'volume-high'}
-            label={t(READ_LABEL_KEYS[status])}
-            isFilled={isReading}
-            isLoading={status === 'loading'}
-            onPress={toggleReading}
-          />
-        )}
-        {canDecline && (
-          <PillButton
-            testID="decline-recording"
-            tone="visitor"
-            icon={isDeclined ? 'mic-outline' : 'mic-off-outline'}
-            label={t(isDeclined ? 'notice.allowAudio' : 'notice.declineAudio')}
-            onPress={toggleDeclined}
-          />
-        )}
-      </View>
-      {hasDeletionFailed && (
-        <Banner tone="warning" message={t('notice.deletionDelayed')} />
-      )}
-    </>
+    <NoticeText speaker="B" title={t('notice.visitorTitle')} lines={lines} />
   );
 }
 
-const READ_LABEL_KEYS = {
-  idle: 'notice.listen',
-  loading: 'notice.stopListening',
-  playing: 'notice.stopListening',
-  failed: 'turn.readAloudFailed',
-} as const;
-
+/** The notice's text. The visitor's buttons are in `VisitorNoticeActions`. */
 export function OpeningNotice({speaker}: {speaker: Speaker}) {
   return (
     <View style={styles.notice}>
@@ -161,5 +93,4 @@ export function OpeningNotice({speaker}: {speaker: Speaker}) {
 const styles = StyleSheet.create({
   notice: {gap: 6},
   line: {flexDirection: 'row', gap: 10},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 2},
 });

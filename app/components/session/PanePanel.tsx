@@ -1,4 +1,9 @@
-import {type PropsWithChildren, useEffect, useState} from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
@@ -11,11 +16,13 @@ import {IconButton} from '../common/IconButton';
 
 interface PanePanelProps extends PropsWithChildren {
   title: string;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
   onClose(): void;
 }
 
 /** Covers the visitor's pane in place of a sheet, which would not rotate. A new subtitle closes it. */
-export function PanePanel({title, onClose, children}: PanePanelProps) {
+export function PanePanel({title, footer, onClose, children}: PanePanelProps) {
   const t = useAppTranslation('common');
   const backgroundColor = useTheme().panes.B;
   const incomingTurnId = useAppSelector(state =>
@@ -46,7 +53,13 @@ export function PanePanel({title, onClose, children}: PanePanelProps) {
           onPress={onClose}
         />
       </View>
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      <ScrollView
+        persistentScrollbar
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.content}>{footer}</View>}
     </View>
   );
 }
@@ -60,5 +73,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
     paddingVertical: 6,
   },
+  scrollView: {flexGrow: 0},
   content: {gap: 8, paddingHorizontal: PAGE_MARGIN, paddingBottom: 8},
 });

@@ -13,6 +13,24 @@ import {RoomStatusChip} from './RoomStatusChip';
 
 /** Below this width, in unscaled points, the bar's buttons have room for an icon or a label, not both. */
 const MIN_FULL_WIDTHS = {onePhone: 350, room: 385};
+/** Estimates a room bar's width, which long labels raise above the minimum. */
+const ICONS_AND_PADDING_WIDTH = 190;
+const AVERAGE_CHARACTER_WIDTH = 8;
+
+function useIsBarCompact(): boolean {
+  const t = useAppTranslation('session');
+  const {isRoom} = useSessionView();
+  const {width, fontScale} = useWindowDimensions();
+  const characterCount =
+    t('bar.autoRead').length +
+    t('bar.end').length +
+    Math.max(t('bar.reconnecting').length, t('bar.partnerLeft').length);
+  const roomWidth = Math.max(
+    MIN_FULL_WIDTHS.room,
+    ICONS_AND_PADDING_WIDTH + characterCount * AVERAGE_CHARACTER_WIDTH,
+  );
+  return width / fontScale < (isRoom ? roomWidth : MIN_FULL_WIDTHS.onePhone);
+}
 
 function AutoReadToggle({isCompact}: {isCompact: boolean}) {
   const t = useAppTranslation('session');
@@ -52,9 +70,7 @@ export function SessionBar({isEnding, insetTop}: SessionBarProps) {
   const t = useAppTranslation('session');
   const {isRoom, requestEnd} = useSessionView();
   const borderColor = useTheme().border;
-  const {width, fontScale} = useWindowDimensions();
-  const isCompact =
-    width / fontScale < MIN_FULL_WIDTHS[isRoom ? 'room' : 'onePhone'];
+  const isCompact = useIsBarCompact();
   return (
     <View
       style={[

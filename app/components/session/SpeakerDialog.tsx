@@ -4,6 +4,7 @@ import {BottomSheet} from '../common/BottomSheet';
 import {OpeningNotice} from './OpeningNotice';
 import {PanePanel} from './PanePanel';
 import {SentenceCheck} from './SentenceCheck';
+import {VisitorNoticeActions} from './VisitorNoticeActions';
 
 /** The check of the turn `turnId`, or the speaker's opening notice when it is null. */
 export interface DialogContent {
@@ -23,16 +24,22 @@ export function SpeakerDialog({
   onClose,
 }: SpeakerDialogProps) {
   const t = useAppTranslation('session');
-  const Container = isInsidePane ? PanePanel : BottomSheet;
-  return (
-    <Container
-      title={t(turnId ? 'check.title' : 'notice.open')}
-      onClose={onClose}>
-      {turnId ? (
-        <SentenceCheck turnId={turnId} onClose={onClose} />
-      ) : (
-        <OpeningNotice speaker={speaker} />
-      )}
-    </Container>
+  const title = t(turnId ? 'check.title' : 'notice.open');
+  const content = turnId ? (
+    <SentenceCheck turnId={turnId} onClose={onClose} />
+  ) : (
+    <OpeningNotice speaker={speaker} />
+  );
+  const actions = !turnId && speaker === 'B' && <VisitorNoticeActions />;
+
+  return isInsidePane ? (
+    <PanePanel title={title} footer={actions} onClose={onClose}>
+      {content}
+    </PanePanel>
+  ) : (
+    <BottomSheet title={title} onClose={onClose}>
+      {content}
+      {actions}
+    </BottomSheet>
   );
 }

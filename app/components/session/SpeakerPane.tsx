@@ -2,7 +2,7 @@ import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSessionView} from '../../context/SessionContext';
 import {useAppSelector} from '../../redux/hooks';
-import {selectTurn} from '../../redux/turnSelectors';
+import {selectTurn, selectTurnIds} from '../../redux/turnSelectors';
 import {SPEAKER_TONES} from '../../theme/colors';
 import {MAX_SESSION_WIDTH, PAGE_MARGIN} from '../../theme/metrics';
 import type {Speaker} from '../../types/conversation';
@@ -18,6 +18,7 @@ import {type DialogContent, SpeakerDialog} from './SpeakerDialog';
 import {SpeakerLabel} from './SpeakerLabel';
 import {SpeakerStatus} from './SpeakerStatus';
 import {TurnList} from './TurnList';
+import {VisitorNoticeActions} from './VisitorNoticeActions';
 
 interface PaneTurnProps {
   turnId: string;
@@ -56,6 +57,7 @@ export function SpeakerPane({
   const isSpeaking = useAppSelector(
     state => state.session.mic?.speaker === speaker,
   );
+  const hasTurns = useAppSelector(state => selectTurnIds(state).length > 0);
   const [dialog, setDialog] = useState<DialogContent | null>(null);
   const isDialogInsidePane = speaker !== ownerSpeaker;
 
@@ -92,6 +94,9 @@ export function SpeakerPane({
             footer={<SpeakerStatus speaker={speaker} />}
             isReaderSpeaking={isSpeaking}
           />
+          {speaker === 'B' && !hasTurns && (
+            <VisitorNoticeActions style={styles.noticeActions} />
+          )}
           <PartnerSpeakingChip partner={getOtherSpeaker(speaker)} />
           <View style={styles.controls}>
             <SpeakerLabel
@@ -121,6 +126,7 @@ const styles = StyleSheet.create({
   pane: {flex: 1, alignItems: 'center'},
   column: {flex: 1, width: '100%', maxWidth: MAX_SESSION_WIDTH},
   content: {flex: 1},
+  noticeActions: {paddingHorizontal: PAGE_MARGIN, paddingVertical: 4},
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

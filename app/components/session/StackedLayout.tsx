@@ -1,8 +1,19 @@
 import {type ReactNode, useCallback, useState} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {useSessionView} from '../../context/SessionContext';
 import {useAppSelector} from '../../redux/hooks';
-import {MAX_SESSION_WIDTH, PAGE_MARGIN} from '../../theme/metrics';
+import {
+  MAX_SESSION_WIDTH,
+  MIN_TOUCH_SIZE,
+  NARROW_WIDTH,
+  PAGE_MARGIN,
+} from '../../theme/metrics';
 import type {Speaker} from '../../types/conversation';
 import {Card} from '../common/Card';
 import {LanguageScope} from '../common/LanguageScope';
@@ -14,12 +25,14 @@ import {SpeakerLabel} from './SpeakerLabel';
 import {SpeakerStatus} from './SpeakerStatus';
 import {StackedTurn} from './StackedTurn';
 import {TurnList} from './TurnList';
+import {VisitorNoticeActions} from './VisitorNoticeActions';
 
 const VISITOR_FIRST: Speaker[] = ['B', 'A'];
 
 /** One upright list that both speakers read, with their mics side by side. */
 export function StackedLayout({insetBottom}: {insetBottom: number}) {
   const {interfaceLanguages} = useSessionView();
+  const {width} = useWindowDimensions();
   const isAnyMicOpen = useAppSelector(state => state.session.mic !== null);
   const [dialog, setDialog] = useState<DialogContent | null>(null);
   const renderTurn = useCallback(
@@ -42,21 +55,24 @@ export function StackedLayout({insetBottom}: {insetBottom: number}) {
     );
   }
 
-  function renderControls(speaker: Speaker) {
+  function renderMic(speaker: Speaker) {
     return renderFor(
       speaker,
-      <>
-        <View style={styles.mic}>
-          <MicButton showsLanguage speaker={speaker} />
-        </View>
-        <SpeakerLabel
-          showsMicMode
-          speaker={speaker}
-          onPress={() => setDialog({speaker, turnId: null})}
-          style={styles.label}
-        />
-      </>,
-      styles.speakerControls,
+      <MicButton showsLanguage speaker={speaker} />,
+      styles.column,
+    );
+  }
+
+  function renderCaption(speaker: Speaker) {
+    return renderFor(
+      speaker,
+      <SpeakerLabel
+        showsMicMode
+        speaker={speaker}
+        onPress={() => setDialog({speaker, turnId: null})}
+        style={styles.caption}
+      />,
+      styles.column,
     );
   }
 
@@ -72,6 +88,7 @@ export function StackedLayout({insetBottom}: {insetBottom: number}) {
             speaker,
             <Card style={styles.notice}>
               <OpeningNotice speaker={speaker} />
+              {speaker === 'B' && <VisitorNoticeActions />}
             </Card>,
           ),
         )}
@@ -81,11 +98,17 @@ export function StackedLayout({insetBottom}: {insetBottom: number}) {
         isReaderSpeaking={isAnyMicOpen}
       />
       <View style={styles.controls}>
-        {renderControls('A')}
-        <View style={styles.composeButton}>
-          <ComposeButton canChooseSpeaker speaker="A" />
-        </View>
-        {renderControls('B')}
+        {renderMic('A')}
+        <ComposeButton canChooseSpeaker speaker="A" />
+        {renderMic('B')}
+      </View>
+      <View
+        style={[
+          styles.captions,
+          width >= NARROW_WIDTH && styles.captionsBeneathMics,
+        ]}>
+        {renderCaption('A')}
+        {renderCaption('B')}
       </View>
       {dialog &&
         renderFor(
@@ -103,10 +126,18 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_SESSION_WIDTH,
   },
-  notice: {padding: 16},
-  controls: {flexDirection: 'row', gap: 2, paddingHorizontal: PAGE_MARGIN - 5},
-  speakerControls: {flex: 1},
-  mic: {flexDirection: 'row', justifyContent: 'center'},
-  label: {flexDirection: 'row', alignItems: 'center', marginTop: -5},
-  composeButton: {paddingTop: 15},
+  notice: {gap: 10, padding: 16},
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: PAGE_MARGIN - 5,
+  },
+  column: {flex: 1, flexDirection: 'row', justifyContent: 'center'},
+  captions: {flexDirection: 'row', gap: 8, marginTop: -5, paddingHorizontal: 8},
+  captionsBeneathMics: {
+    gap: MIN_TOUCH_SIZE + 4,
+    paddingHorizontal: PAGE_MARGIN - 5,
+  },
+  caption: {flexDirection: 'row', flexShrink: 1, alignItems: 'center'},
 });

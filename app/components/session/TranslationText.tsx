@@ -3,6 +3,7 @@ import {useSessionView} from '../../context/SessionContext';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {useReadAloud} from '../../hooks/useReadAloud';
 import {SPEAKER_TONES} from '../../theme/colors';
+import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import type {SessionTurn} from '../../types/session';
 import {getListenerLanguage, getOtherSpeaker} from '../../utils/speakers';
 import {IconButton} from '../common/IconButton';
@@ -65,6 +66,7 @@ export function TranslationText({
           tone="danger"
           icon="volume-mute-outline"
           label={t('turn.readAloudFailed')}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           onPress={toggleReading}
         />
       )}

@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
     paddingTop: 8,
   },
   row: {paddingBottom: 8},
-  notice: {flexGrow: 1, justifyContent: 'center', gap: 12, paddingBottom: 4},
+  notice: {gap: 12, paddingBottom: 8},
   scrollButton: {position: 'absolute', bottom: 8, end: PAGE_MARGIN},
 });

@@ -73,29 +73,31 @@ export function LayoutPicker({value, onChange}: LayoutPickerProps) {
             aria-label={label}
             onPress={() => onChange(layout)}
             style={styles.option}>
-            <View
-              style={[
-                styles.thumbnail,
-                {
-                  borderColor: isSelected
-                    ? theme.tones.staff.accent
-                    : theme.border,
-                },
-              ]}>
-              <LayoutThumbnail layout={layout} />
-            </View>
-            <View style={styles.label}>
+            <View>
+              <View
+                style={[
+                  styles.thumbnail,
+                  {
+                    borderColor: isSelected
+                      ? theme.tones.staff.accent
+                      : theme.border,
+                  },
+                ]}>
+                <LayoutThumbnail layout={layout} />
+              </View>
               {isSelected && (
-                <Icon name="checkmark-circle" size={14} color="staff" />
+                <View style={[styles.badge, {backgroundColor: theme.card}]}>
+                  <Icon name="checkmark-circle" size={20} color="staff" />
+                </View>
               )}
-              <AppText
-                variant="captionMedium"
-                isCentered
-                color={isSelected ? 'staff' : 'textMuted'}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                {label}
-              </AppText>
             </View>
+            <AppText
+              variant="captionMedium"
+              isCentered
+              color={isSelected ? 'staff' : 'textMuted'}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {label}
+            </AppText>
           </Touchable>
         );
       })}
@@ -118,7 +120,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
     overflow: 'hidden',
   },
-  label: {flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%'},
+  badge: {position: 'absolute', top: -6, end: -8, borderRadius: RADII.pill},
   pane: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   lines: {flex: 1, justifyContent: 'center', gap: 5, paddingHorizontal: 7},
   line: {height: 9, borderRadius: 5, opacity: 0.6},
