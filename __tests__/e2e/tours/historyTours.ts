@@ -53,6 +53,11 @@ export const tourHistory: Tour = async context => {
   await expect(firstRow).toBeVisible();
   await inspect('history');
 
+  await firstRow.click();
+  await phone.getButton(t('history:playback.playAll')).click();
+  await inspect('history-detail-playing');
+  await phone.getButton(t('common:back')).click();
+
   await phone.getButton(t('history:deleteAll.action')).click();
   await inspect('history-delete-all');
   await phone.getButton(t('common:cancel')).click();
@@ -76,9 +81,6 @@ export const tourHistory: Tour = async context => {
     phone.page.getByTestId('history-turns').getByTestId('search-match').first(),
   ).toBeVisible();
   await inspect('history-detail-match');
-
-  await phone.getButton(t('history:playback.playAll')).click();
-  await inspect('history-detail-playing');
 };
 
 export const tourDamagedHistory: Tour = async context => {

@@ -4,7 +4,7 @@ import {
   useEffect,
   useState,
 } from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {useAppSelector} from '../../redux/hooks';
@@ -13,6 +13,7 @@ import {PAGE_MARGIN} from '../../theme/metrics';
 import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import {AppText} from '../common/AppText';
 import {IconButton} from '../common/IconButton';
+import {PanelScrollView} from './PanelScrollView';
 
 interface PanePanelProps extends PropsWithChildren {
   title: string;
@@ -53,13 +54,8 @@ export function PanePanel({title, footer, onClose, children}: PanePanelProps) {
           onPress={onClose}
         />
       </View>
-      <ScrollView
-        persistentScrollbar
-        style={styles.scrollView}
-        contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-      {footer && <View style={styles.content}>{footer}</View>}
+      <PanelScrollView>{children}</PanelScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </View>
   );
 }
@@ -73,6 +69,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
     paddingVertical: 6,
   },
-  scrollView: {flexGrow: 0},
-  content: {gap: 8, paddingHorizontal: PAGE_MARGIN, paddingBottom: 8},
+  footer: {paddingHorizontal: PAGE_MARGIN, paddingVertical: 4},
 });

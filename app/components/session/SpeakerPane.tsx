@@ -57,7 +57,9 @@ export function SpeakerPane({
   const isSpeaking = useAppSelector(
     state => state.session.mic?.speaker === speaker,
   );
-  const hasTurns = useAppSelector(state => selectTurnIds(state).length > 0);
+  const hasNoticeActions = useAppSelector(
+    state => speaker === 'B' && selectTurnIds(state).length === 0,
+  );
   const [dialog, setDialog] = useState<DialogContent | null>(null);
   const isDialogInsidePane = speaker !== ownerSpeaker;
 
@@ -90,11 +92,15 @@ export function SpeakerPane({
           <TurnList
             tone={SPEAKER_TONES[speaker]}
             renderTurn={renderTurn}
-            notice={<OpeningNotice speaker={speaker} />}
+            notice={
+              <View style={hasNoticeActions && styles.noticeAboveActions}>
+                <OpeningNotice speaker={speaker} />
+              </View>
+            }
             footer={<SpeakerStatus speaker={speaker} />}
             isReaderSpeaking={isSpeaking}
           />
-          {speaker === 'B' && !hasTurns && (
+          {hasNoticeActions && (
             <VisitorNoticeActions style={styles.noticeActions} />
           )}
           <PartnerSpeakingChip partner={getOtherSpeaker(speaker)} />
@@ -126,6 +132,7 @@ const styles = StyleSheet.create({
   pane: {flex: 1, alignItems: 'center'},
   column: {flex: 1, width: '100%', maxWidth: MAX_SESSION_WIDTH},
   content: {flex: 1},
+  noticeAboveActions: {marginTop: 'auto'},
   noticeActions: {paddingHorizontal: PAGE_MARGIN, paddingVertical: 4},
   controls: {
     flexDirection: 'row',

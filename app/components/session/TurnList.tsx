@@ -7,7 +7,7 @@ import {useAppSelector} from '../../redux/hooks';
 import {selectFocusedTurn, selectTurnIds} from '../../redux/turnSelectors';
 import type {Tone} from '../../theme/colors';
 import {PAGE_MARGIN} from '../../theme/metrics';
-import {IconButton} from '../common/IconButton';
+import {ScrollButton} from './ScrollButton';
 
 /** Below the default, because every mounted row runs its selectors on each partial result. */
 const DRAW_DISTANCE = 100;
@@ -73,14 +73,10 @@ export function TurnList({
         ListFooterComponent={<View onLayout={onFooterLayout}>{footer}</View>}
       />
       {hasMoreBelow && (
-        <IconButton
-          variant="filled"
-          size={36}
+        <ScrollButton
           tone={tone}
-          icon="arrow-down"
           label={t(isFollowing ? 'turn.showMore' : 'turn.showLatest')}
           onPress={isFollowing ? scrollForward : resumeFollowing}
-          style={styles.scrollButton}
         />
       )}
     </View>
@@ -100,6 +96,5 @@ const styles = StyleSheet.create({
     paddingTop: 8,
   },
   row: {paddingBottom: 8},
-  notice: {gap: 12, paddingBottom: 8},
-  scrollButton: {position: 'absolute', bottom: 8, end: PAGE_MARGIN},
+  notice: {flexGrow: 1, justifyContent: 'center', gap: 12, paddingBottom: 8},
 });
