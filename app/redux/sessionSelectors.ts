@@ -12,6 +12,11 @@ export function selectIsInputEnabled(state: RootState): boolean {
   return isInputEnabled(state.session);
 }
 
+/** False while a mic is open, because the recognizer could still overwrite an edit. */
+export function selectCanCompose(state: RootState): boolean {
+  return selectIsInputEnabled(state) && state.session.mic === null;
+}
+
 export function selectHasVoice(state: RootState, languageTag: string): boolean {
   return hasVoice(state.session, languageTag);
 }

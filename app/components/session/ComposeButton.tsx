@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {useAppSelector} from '../../redux/hooks';
-import {selectIsInputEnabled} from '../../redux/sessionSelectors';
+import {selectCanCompose} from '../../redux/sessionSelectors';
 import {SPEAKER_TONES} from '../../theme/colors';
 import type {Speaker} from '../../types/conversation';
 import {IconButton} from '../common/IconButton';
@@ -14,9 +14,7 @@ interface ComposeButtonProps {
 export function ComposeButton({speaker, canChooseSpeaker}: ComposeButtonProps) {
   const t = useAppTranslation('session');
   const navigation = useNavigation();
-  const isEnabled = useAppSelector(
-    state => selectIsInputEnabled(state) && state.session.mic === null,
-  );
+  const isEnabled = useAppSelector(selectCanCompose);
   return (
     <IconButton
       testID={`compose-${speaker}`}

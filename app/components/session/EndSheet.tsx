@@ -5,6 +5,7 @@ import {useNow} from '../../hooks/useNow';
 import {useAppSelector} from '../../redux/hooks';
 import {selectTurnIds} from '../../redux/turnSelectors';
 import type {AudioUsage, EndChoice} from '../../types/conversation';
+import {Banner} from '../common/Banner';
 import {SaveSheet} from './SaveSheet';
 
 interface EndSheetProps {
@@ -22,6 +23,10 @@ export function EndSheet(props: EndSheetProps) {
     state => state.session.conversation?.startedAt,
   );
   const turnCount = useAppSelector(state => selectTurnIds(state).length);
+  const isRoomUnreachable = useAppSelector(
+    ({session: {room, connection}}) =>
+      room !== null && room.partner !== 'left' && connection !== 'connected',
+  );
   if (startedAt === undefined) {
     return null;
   }
@@ -35,7 +40,14 @@ export function EndSheet(props: EndSheetProps) {
       {...props}
       testID="end-sheet"
       title={t('end.title')}
-      description={summary.join(' · ')}
-    />
+      description={summary.join(' · ')}>
+      {isRoomUnreachable && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={t('end.roomOffline')}
+        />
+      )}
+    </SaveSheet>
   );
 }

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSessionView} from '../../context/SessionContext';
 import {useAppTranslation} from '../../hooks/useAppTranslation';
 import {useAppSelector} from '../../redux/hooks';
-import {selectIsInputEnabled} from '../../redux/sessionSelectors';
+import {selectCanCompose} from '../../redux/sessionSelectors';
 import {selectTurn} from '../../redux/turnSelectors';
 import {SPEAKER_TONES} from '../../theme/colors';
 import {
@@ -29,7 +29,7 @@ export function SentenceCheck({turnId, onClose}: SentenceCheckProps) {
   const navigation = useNavigation();
   const view = useSessionView();
   const turn = useAppSelector(state => selectTurn(state, turnId));
-  const isInputEnabled = useAppSelector(selectIsInputEnabled);
+  const canCompose = useAppSelector(selectCanCompose);
   if (!turn) {
     return <Button label={tCommon('done')} onPress={onClose} />;
   }
@@ -78,7 +78,7 @@ export function SentenceCheck({turnId, onClose}: SentenceCheckProps) {
           tone={tone}
           icon="create-outline"
           label={t('check.edit')}
-          disabled={!isInputEnabled}
+          disabled={!canCompose}
           onPress={() => {
             onClose();
             navigation.navigate('Compose', {speaker, turnId});
