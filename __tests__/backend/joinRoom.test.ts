@@ -62,7 +62,7 @@ describe.each(['getRoomJoinOptions', 'joinRoom'] as const)('%s', name => {
     await expect(callWithCode(server, guest, code)).resolves.toBeTruthy();
   });
 
-  test('refuses a room that its host cancelled', async () => {
+  test('refuses a room that its host canceled', async () => {
     const {server, host, guest, code, closeRoom} = await createWaitingRoom();
     await closeRoom(host);
 
@@ -170,11 +170,11 @@ test('a returning guest is offered only the language that they joined in', async
 
 test("staff may join a colleague's room as its guest", async () => {
   const {server, joinRoom, readRoom} = await createWaitingRoom();
-  const colleague = await server.createStaff();
+  const otherStaff = await server.createStaff();
 
-  await joinRoom(colleague);
+  await joinRoom(otherStaff);
 
-  expect(await readRoom()).toMatchObject({guestUid: colleague.uid});
+  expect(await readRoom()).toMatchObject({guestUid: otherStaff.uid});
 });
 
 test('of 20 concurrent guests exactly one is admitted', async () => {

@@ -16,6 +16,7 @@ import type {Speaker} from '../../app/types/conversation';
 import {getAdmin} from '../../dev/seed/admin';
 import {createActiveRoom, createStaffBackend} from '../support/emulatorBackend';
 import {createRandom} from '../support/random';
+import {sleep} from '../support/sleep';
 import {createTestInterpretation} from '../support/testBackend';
 import {createTestDevice} from '../support/testDevice';
 
@@ -28,10 +29,6 @@ afterEach(async () => {
   await Promise.all(stopFunctions.splice(0).map(stop => stop()));
   await Promise.all(getApps().map(deleteApp));
 });
-
-function sleep(durationMs: number): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, durationMs));
-}
 
 /** The test's timeout bounds the wait. */
 async function waitUntil(isMet: () => boolean | Promise<boolean>) {

@@ -9,19 +9,19 @@ const MICROPHONE_PERMISSIONS = isIos
   ? ['ios.permission.MICROPHONE', 'ios.permission.SPEECH_RECOGNITION']
   : ['android.permission.RECORD_AUDIO'];
 
-let answers: Map<string, 'granted' | 'blocked'>;
+let statuses: Map<string, 'granted' | 'blocked'>;
 let showPrompt: jest.Mock<Promise<'granted' | 'blocked'>, [string]>;
 
 /** Android's check says `denied` for everything that is not granted. */
 async function checkPermission(name: string) {
-  const answer = answers.get(name) ?? 'denied';
-  return isIos || answer === 'granted' ? answer : 'denied';
+  const status = statuses.get(name) ?? 'denied';
+  return isIos || status === 'granted' ? status : 'denied';
 }
 
 async function requestPermission(name: string) {
-  const answer = answers.get(name) ?? (await showPrompt(name));
-  answers.set(name, answer);
-  return answer;
+  const status = statuses.get(name) ?? (await showPrompt(name));
+  statuses.set(name, status);
+  return status;
 }
 
 function applyToEach(getStatus: (name: string) => Promise<string>) {
@@ -37,7 +37,7 @@ function changeAppState(state: AppStateStatus): void {
 }
 
 beforeEach(() => {
-  answers = new Map();
+  statuses = new Map();
   showPrompt = jest.fn().mockResolvedValue('granted');
   AppState.currentState = 'active';
   RNPermissions.check.mockImplementation(checkPermission);
@@ -77,7 +77,7 @@ describe('permissions', () => {
     showPrompt.mockResolvedValue('blocked');
     await permissions.request('microphone');
 
-    MICROPHONE_PERMISSIONS.forEach(name => answers.set(name, 'granted'));
+    MICROPHONE_PERMISSIONS.forEach(name => statuses.set(name, 'granted'));
 
     expect(await permissions.getStatus('microphone')).toBe('granted');
   });

@@ -1,4 +1,5 @@
 import {AccessibilityInfo, DeviceEventEmitter, Linking} from 'react-native';
+import {sleep} from '../support/sleep';
 import {expoModules} from './support/expo';
 import {nativeModules} from './support/nativeModules';
 import {deepLinks} from '../../app/services/device/deepLinks';
@@ -15,7 +16,7 @@ jest.mock('expo-modules-core', () => require('./support/expo'));
 const {RNAsyncStorage, RNCNetInfo, RNLocalize} = nativeModules;
 
 function flushPromises(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
+  return sleep(0);
 }
 
 beforeEach(() => jest.clearAllMocks());

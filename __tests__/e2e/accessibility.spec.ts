@@ -31,7 +31,7 @@ async function auditState(stateName: string, {page}: Phone): Promise<void> {
 
 for (const colorScheme of ['light', 'dark'] as const) {
   for (const [tourName, tour] of Object.entries(TOURS)) {
-    test(`${tourName} has labelled controls and WCAG AA contrast in ${colorScheme}`, ({
+    test(`${tourName} has labeled controls and WCAG AA contrast in ${colorScheme}`, ({
       openPhone,
     }) => runTour(tour, {colorScheme}, openPhone, auditState));
   }

@@ -126,9 +126,7 @@ test('a host who was offline while the guest joined enters the session on reconn
   await expect(host.getText(COMPLAINT.en)).toBeVisible();
 });
 
-test('a cancelled room tells a guest that it is closed', async ({
-  openPhone,
-}) => {
+test('a canceled room tells a guest that it is closed', async ({openPhone}) => {
   const host = await openPhone();
   await host.signIn();
   const code = await hostRoom(host);

@@ -2,21 +2,12 @@ import {randomUUID} from 'node:crypto';
 import {inMemoryPersistence} from 'firebase/auth';
 import {createFirebaseServices} from '../../app/services/firebase/createFirebaseServices';
 import type {BackendServices} from '../../app/services/interfaces';
-import {
-  EMULATOR_HOST,
-  PROJECT_ID,
-  REGION,
-} from '../../dev/emulators/emulatorConfig';
+import {EMULATOR_APP_CONFIG} from '../../dev/emulators/emulatorConfig';
 import {createStaffAccount} from '../../dev/seed/admin';
 
 function createEmulatorBackend(): BackendServices {
   return createFirebaseServices(
-    {
-      apiKey: 'test',
-      projectId: PROJECT_ID,
-      functionsRegion: REGION,
-      emulatorHost: EMULATOR_HOST,
-    },
+    EMULATOR_APP_CONFIG,
     inMemoryPersistence,
     randomUUID(),
   );

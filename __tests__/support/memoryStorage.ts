@@ -3,6 +3,7 @@ import type {
   DirectoryEntry,
 } from '../../app/services/interfaces/audio';
 import type {KeyValueStore} from '../../app/services/interfaces/device';
+import {getParentPath} from '../../dev/fakes/getParentPath';
 
 export function createMemoryStore() {
   const entries = new Map<string, string>();
@@ -26,10 +27,6 @@ export function createMemoryStore() {
     },
   };
   return {...store, entries};
-}
-
-function getParentPath(path: string): string {
-  return path.split('/').slice(0, -1).join('/');
 }
 
 export function createMemoryFileSystem() {

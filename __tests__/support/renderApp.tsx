@@ -17,12 +17,18 @@ export function advanceTime(durationMs = 0): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+export async function pressElement(
+  element: Parameters<typeof userEvent.press>[0],
+): Promise<void> {
+  await userEvent.press(element);
+  await advanceTime();
+}
+
 export async function pressButton(
   name: string | RegExp,
   role = 'button',
 ): Promise<void> {
-  await userEvent.press(screen.getByRole(role, {name}));
-  await advanceTime();
+  await pressElement(screen.getByRole(role, {name}));
 }
 
 /** Launches the whole app on fake timers, and returns once its first screen has loaded. */

@@ -1,10 +1,4 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  within,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import type {Speaker} from '../../app/types/conversation';
 import type {TestServices} from './createTestServices';
 import {
@@ -24,13 +18,6 @@ export async function openSession(
 
 export function getPane(speaker: Speaker) {
   return within(screen.getByTestId(`pane-${speaker}`));
-}
-
-export async function pressElement(
-  element: Parameters<typeof userEvent.press>[0],
-): Promise<void> {
-  await userEvent.press(element);
-  await advanceTime();
 }
 
 export async function holdMic(speaker: Speaker): Promise<void> {

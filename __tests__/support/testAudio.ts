@@ -58,7 +58,7 @@ export function createTestPlayer() {
     reject(error: Error): void;
   } | null = null;
 
-  function settle(result: 'ended' | 'stopped'): void {
+  function settlePlayback(result: 'ended' | 'stopped'): void {
     current?.resolve(result);
     current = null;
   }
@@ -68,14 +68,14 @@ export function createTestPlayer() {
     requests,
     isPlaying: () => current !== null,
     play(request: PlaybackRequest) {
-      settle('stopped');
+      settlePlayback('stopped');
       requests.push(request);
       return new Promise<'ended' | 'stopped'>((resolve, reject) => {
         current = {resolve, reject};
       });
     },
-    stop: async () => settle('stopped'),
-    finishPlayback: () => settle('ended'),
+    stop: async () => settlePlayback('stopped'),
+    finishPlayback: () => settlePlayback('ended'),
     failPlayback() {
       current?.reject(new Error('playback failed'));
       current = null;

@@ -7,7 +7,7 @@ export const OWNER_ID = 'owner-1';
 export const OTHER_OWNER_ID = 'owner-2';
 export const STARTED_AT = new Date(2026, 2, 9, 10, 42).getTime();
 export const RECORDING_SIZE_BYTES = 100_000;
-export const TURN_INTERVAL_MS = 20_000;
+const TURN_INTERVAL_MS = 20_000;
 
 const DIALOGUE = [
   ['Good morning. What is wrong?', 'Buenos días. ¿Qué le pasa?'],

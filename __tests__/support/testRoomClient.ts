@@ -102,5 +102,3 @@ export function createTestRoomClient(
     },
   };
 }
-
-export type TestRoomClient = ReturnType<typeof createTestRoomClient>;

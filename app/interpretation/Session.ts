@@ -75,7 +75,7 @@ export class Session {
     }
   }
 
-  /** Stops recording both speakers for good. The next write, or End, repeats a deletion that fails. */
+  /** Stops recording both speakers permanently. The next write, or End, repeats a deletion that fails. */
   disableRecording(): void {
     const {recording} = this.context.store.getState();
     for (const speaker of ['A', 'B'] as const) {

@@ -29,7 +29,7 @@ export function AppRoot() {
     return dispatch(subscribeToServices());
   }, [dispatch, isRestored]);
 
-  // Until the stored theme is known, the native window's launch colour stays visible.
+  // Until the stored theme is known, the native window's launch color stays visible.
   if (!isRestored) {
     return null;
   }

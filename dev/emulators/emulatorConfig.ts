@@ -12,6 +12,14 @@ export const EMULATOR_PORTS = {
   functions: functions.port,
 };
 
+/** The app's configuration for the emulators, which accept any API key. */
+export const EMULATOR_APP_CONFIG = {
+  apiKey: 'demo-api-key',
+  projectId: PROJECT_ID,
+  functionsRegion: REGION,
+  emulatorHost: EMULATOR_HOST,
+};
+
 export const CALLABLE_NAMES = [
   'translate',
   'synthesize',

@@ -1,17 +1,15 @@
 import {parseArgs} from 'node:util';
+import {
+  EMULATOR_FLAGS,
+  getEmulatorOptions,
+  waitForInterruption,
+} from './commandLine';
 import {startEmulators} from './startEmulators';
 
 async function runUntilInterrupted(): Promise<void> {
-  const {values} = parseArgs({
-    options: {cloud: {type: 'boolean'}, 'lan-host': {type: 'string'}},
-  });
-  const interruption = new Promise(resolve => {
-    process.on('SIGINT', resolve).on('SIGTERM', resolve);
-  });
-  const emulators = await startEmulators({
-    providers: values.cloud ? 'cloud' : 'fake',
-    lanHost: values['lan-host'],
-  });
+  const {values} = parseArgs({options: EMULATOR_FLAGS});
+  const interruption = waitForInterruption();
+  const emulators = await startEmulators(getEmulatorOptions(values));
   console.log('Emulators are ready. Press Ctrl-C to stop them.');
   await interruption;
   await emulators.stop();

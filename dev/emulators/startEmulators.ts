@@ -35,14 +35,14 @@ async function checkPrerequisites(providers: ProviderKind, host: string) {
     await requireFreePort(host, port, `${name} emulator`);
   }
   requireCommand('firebase', '--version', 'the Firebase CLI');
-  requireCommand('java', '-version', 'Java 21 or later');
+  requireCommand('java', '-version', 'Java 17 or later');
 }
 
 function spawnEmulators(runDirectory: string, logPath: string) {
-  const only = Object.keys(EMULATOR_PORTS).join(',');
+  const emulatorNames = Object.keys(EMULATOR_PORTS).join(',');
   const child = spawn(
     'firebase',
-    ['emulators:start', '--project', PROJECT_ID, '--only', only],
+    ['emulators:start', '--project', PROJECT_ID, '--only', emulatorNames],
     {
       cwd: runDirectory,
       env: {

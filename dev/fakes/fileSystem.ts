@@ -1,5 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {AudioFileSystem} from '../../app/services/interfaces/audio';
+import {getParentPath} from './getParentPath';
 
 /** Words that are audible in a file between `startMs` and `endMs`. */
 export interface SpeechSegment {
@@ -8,7 +9,7 @@ export interface SpeechSegment {
   endMs: number;
 }
 
-/** What a file says. Tests read it in place of listening. */
+/** The speech in an audio file, which tests assert on instead of decoding the audio. */
 export interface Transcript {
   languageTag: string;
   segments: SpeechSegment[];
@@ -23,10 +24,6 @@ interface FileSystemOptions {
   databaseName: string;
   getFreeBytes(): number;
   findTranscript(base64: string): Transcript | null;
-}
-
-function getParentPath(path: string): string {
-  return path.split('/').slice(0, -1).join('/');
 }
 
 /** Stores one IndexedDB entry per path: an `AudioFile` as JSON, or an empty string for a directory. */

@@ -81,7 +81,7 @@ export function createFakeRecognizer({
   const requestedLocales: string[] = [];
   let isOpen = false;
 
-  async function recognize(
+  async function runRecognition(
     request: RecognitionRequest,
     stopped: Promise<void>,
   ): Promise<RecognitionError | null> {
@@ -113,7 +113,7 @@ export function createFakeRecognizer({
       requestedLocales.push(request.locale);
       let stop = () => {};
       const stopped = new Promise<void>(resolve => (stop = resolve));
-      recognize(request, stopped)
+      runRecognition(request, stopped)
         .catch((error): RecognitionError => {
           reportError(error);
           return 'failed';

@@ -24,7 +24,7 @@ export interface ProviderUsage {
   synthesizeCharacterCount: number;
 }
 
-/** Stands for a uid. A caller's own controls override these. */
+/** Replaces a uid, to address every caller. A caller's own controls override these. */
 export const ALL_CALLERS = 'all';
 export const CONTROLS_COLLECTION = 'devProviderControls';
 export const USAGE_COLLECTION = 'devProviderUsage';

@@ -1,4 +1,9 @@
 import {parseArgs} from 'node:util';
+import {
+  EMULATOR_FLAGS,
+  getEmulatorOptions,
+  waitForInterruption,
+} from '../emulators/commandLine';
 import {requireFreePort} from '../emulators/prerequisites';
 import {startEmulators} from '../emulators/startEmulators';
 import {
@@ -23,22 +28,13 @@ function printInstructions(): void {
 
 async function runUntilInterrupted(): Promise<void> {
   const {values} = parseArgs({
-    options: {
-      built: {type: 'boolean'},
-      cloud: {type: 'boolean'},
-      'lan-host': {type: 'string'},
-    },
+    options: {...EMULATOR_FLAGS, built: {type: 'boolean'}},
   });
-  const interruption = new Promise(resolve => {
-    process.on('SIGINT', resolve).on('SIGTERM', resolve).on('SIGHUP', resolve);
-  });
+  const interruption = waitForInterruption();
   await requireFreePort(PREVIEW_HOST, PREVIEW_PORT, 'preview');
 
   console.log('Starting the Firebase emulators…');
-  const emulators = await startEmulators({
-    providers: values.cloud ? 'cloud' : 'fake',
-    lanHost: values['lan-host'],
-  });
+  const emulators = await startEmulators(getEmulatorOptions(values));
   try {
     const servePreview = values.built ? serveBuiltPreview : serveLivePreview;
     const preview = await servePreview(PREVIEW_PORT);

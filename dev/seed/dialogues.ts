@@ -3,8 +3,6 @@ import {IMMIGRATION_DIALOGUE} from './scripts/immigration';
 import {SCHOOL_DIALOGUE} from './scripts/school';
 import type {Dialogue} from './scripts/types';
 
-export type {Dialogue, DialogueLine} from './scripts/types';
-
 /** Model-translated into every language of the Riverside and Harbor institutions. */
 export const DIALOGUES: Dialogue[] = [
   CLINIC_DIALOGUE,

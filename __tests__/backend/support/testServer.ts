@@ -11,6 +11,7 @@ import {AUTHORIZATION_TTL_MS} from '../../../functions/src/handlers/authorizer';
 import {createHandlers} from '../../../functions/src/handlers/createHandlers';
 import type {Caller} from '../../../functions/src/handlers/types';
 import type {Providers} from '../../../functions/src/providers/types';
+import {sleep} from '../../support/sleep';
 
 export const MINUTE_MS = 60_000;
 
@@ -80,7 +81,7 @@ export type TestServer = ReturnType<typeof createTestServer>;
 export async function expireAuthorizationCache(): Promise<void> {
   const expiryTime = performance.now() + AUTHORIZATION_TTL_MS + 1;
   jest.spyOn(performance, 'now').mockReturnValue(expiryTime);
-  await new Promise(resolve => setTimeout(resolve, 5));
+  await sleep(5);
 }
 
 export function expectRefusal(

@@ -2,8 +2,7 @@ import {screen, within} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {DARK_THEME} from '../../../app/theme/colors';
 import {createTestServices} from '../../support/createTestServices';
-import {pressButton, renderApp} from '../../support/renderApp';
-import {pressElement} from '../../support/sessionScreen';
+import {pressButton, pressElement, renderApp} from '../../support/renderApp';
 import {TEST_STAFF} from '../../support/testBackend';
 
 async function changeSetting(name: string | RegExp, role = 'radio') {

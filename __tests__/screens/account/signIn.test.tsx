@@ -1,8 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {BackendError} from '../../../app/services/interfaces/backend';
 import {InstitutionRecordError} from '../../../contract/institution';
 import {createTestServices} from '../../support/createTestServices';
-import {advanceTime, pressButton, renderApp} from '../../support/renderApp';
+import {advanceTime, renderApp} from '../../support/renderApp';
+import {submitSignIn} from '../../support/signInScreen';
 import {
   TEST_PASSWORD,
   TEST_PROFILE,
@@ -10,15 +11,6 @@ import {
 } from '../../support/testBackend';
 
 const ACCOUNT_INACTIVE = 'Account not active; contact your institution.';
-
-async function submitSignIn(
-  email = TEST_STAFF.email,
-  password = TEST_PASSWORD,
-) {
-  fireEvent.changeText(screen.getByLabelText('Institution e-mail'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await pressButton('Sign in');
-}
 
 test('a valid account opens Home with its institution', async () => {
   await renderApp({staff: null});

@@ -30,7 +30,7 @@ describe('turns', () => {
     }
   });
 
-  test("a room's guest is labelled as the reader", async () => {
+  test("a room's guest is labeled as the reader", async () => {
     await openConversation({mode: 'room', ownerSpeaker: 'B'});
 
     expect(getTurn(2).getByText('You · 0:40')).toBeOnTheScreen();

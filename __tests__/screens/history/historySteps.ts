@@ -1,13 +1,9 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  within,
-} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {createTestServices} from '../../support/createTestServices';
 import {
   advanceTime,
   pressButton,
+  pressElement,
   renderApp,
   type RenderAppOptions,
 } from '../../support/renderApp';
@@ -66,8 +62,7 @@ export function getRows() {
 }
 
 export async function openRow(index = 0): Promise<void> {
-  await userEvent.press(getRows()[index]);
-  await advanceTime();
+  await pressElement(getRows()[index]);
 }
 
 export async function openConversation(options: ConversationOptions = {}) {
@@ -88,8 +83,7 @@ export async function searchFor(text: string): Promise<void> {
 /** Presses the last button of that name, which is the sheet's when the screen has one too. */
 export async function confirmWith(name: string): Promise<void> {
   const buttons = screen.getAllByRole('button', {name});
-  await userEvent.press(buttons[buttons.length - 1]);
-  await advanceTime();
+  await pressElement(buttons[buttons.length - 1]);
 }
 
 export function failNextCall<Name extends string>(

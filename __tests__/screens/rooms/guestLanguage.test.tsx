@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {RESOURCES} from '../../../app/i18n/resources';
-import {pressButton} from '../../support/renderApp';
+import {pressButton, pressElement} from '../../support/renderApp';
 import {
   createRoomSetup,
   expectHeading,
@@ -9,7 +9,6 @@ import {
   setOnline,
   submitCode,
 } from '../../support/roomScreens';
-import {pressElement} from '../../support/sessionScreen';
 
 const SPANISH = RESOURCES.es;
 

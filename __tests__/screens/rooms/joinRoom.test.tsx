@@ -5,7 +5,12 @@ import {
   MAX_WRONG_ROOM_CODES_PER_MINUTE,
   ROOM_WAITING_TIMEOUT_MS,
 } from '../../../contract/limits';
-import {advanceTime, pressButton, renderApp} from '../../support/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  renderApp,
+} from '../../support/renderApp';
 import {
   createRoomSetup,
   expectHeading,
@@ -15,7 +20,6 @@ import {
   setOnline,
   submitCode,
 } from '../../support/roomScreens';
-import {pressElement} from '../../support/sessionScreen';
 import {createTestRepository} from '../../support/testConversations';
 
 function expectMessage(message: string | RegExp) {

@@ -2,13 +2,8 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {RESOURCES} from '../../../app/i18n/resources';
 import {BackendError} from '../../../app/services/interfaces/backend';
 import {MAX_TEXT_LENGTH} from '../../../contract/limits';
-import {pressButton} from '../../support/renderApp';
-import {
-  getPane,
-  openSession,
-  pressElement,
-  speakSentence,
-} from '../../support/sessionScreen';
+import {pressButton, pressElement} from '../../support/renderApp';
+import {getPane, openSession, speakSentence} from '../../support/sessionScreen';
 
 const SPANISH = RESOURCES.es.session;
 

@@ -1,5 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
-import {BackHandler, Modal, Platform} from 'react-native';
+import {screen} from '@testing-library/react-native';
+import {Modal, Platform} from 'react-native';
+import {goBack} from '../../support/backNavigation';
 import {createTestServices} from '../../support/createTestServices';
 import {advanceTime, pressButton} from '../../support/renderApp';
 import {
@@ -101,20 +102,10 @@ test('a failed save is shown, and can be repeated', async () => {
 });
 
 test(`going back on ${Platform.OS} opens the End sheet`, async () => {
-  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
   const services = await openSession();
   await speakSentence(services, 'A', 'Good morning');
 
-  act(() => {
-    if (Platform.OS === 'android') {
-      addBackListener.mock.lastCall?.[1]({} as never);
-    } else {
-      screen
-        .UNSAFE_getAllByProps({preventNativeDismiss: true})[0]
-        .props.onNativeDismissCancelled({nativeEvent: {dismissCount: 1}});
-    }
-  });
-  await advanceTime();
+  await goBack();
 
   expect(screen.getByTestId('end-sheet')).toBeOnTheScreen();
 });

@@ -1,23 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
-import {BackHandler, Platform} from 'react-native';
+import {goBack} from '../../support/backNavigation';
 import {advanceTime, pressButton, renderApp} from '../../support/renderApp';
 import {createRoomSetup, holdRoomCalls} from '../../support/roomScreens';
 import {openSession, speakSentence} from '../../support/sessionScreen';
-
-const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-
-async function goBack() {
-  act(() => {
-    if (Platform.OS === 'android') {
-      addBackListener.mock.lastCall?.[1]({} as never);
-    } else {
-      screen
-        .UNSAFE_getAllByProps({preventNativeDismiss: true})[0]
-        .props.onNativeDismissCancelled({nativeEvent: {dismissCount: 1}});
-    }
-  });
-  await advanceTime();
-}
 
 test('going back while End waits does not reopen the sheet after Keep talking', async () => {
   const services = await openSession();

@@ -1,12 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {RESOURCES} from '../../../app/i18n/resources';
-import {pressButton} from '../../support/renderApp';
-import {
-  getPane,
-  openSession,
-  pressElement,
-  speakSentence,
-} from '../../support/sessionScreen';
+import {pressButton, pressElement} from '../../support/renderApp';
+import {getPane, openSession, speakSentence} from '../../support/sessionScreen';
 import {TEST_PROFILE, TEST_STAFF} from '../../support/testBackend';
 
 const NOTICE = RESOURCES.es.session.notice;

@@ -1,12 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {BackendError} from '../../../app/services/interfaces/backend';
-import {advanceTime} from '../../support/renderApp';
+import {advanceTime, pressElement} from '../../support/renderApp';
 import {
   emitPartial,
   getPane,
   holdMic,
   openSession,
-  pressElement,
   speakSentence,
 } from '../../support/sessionScreen';
 

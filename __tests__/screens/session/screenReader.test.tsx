@@ -4,12 +4,8 @@ import {
   createTestServices,
   type TestServices,
 } from '../../support/createTestServices';
-import {advanceTime} from '../../support/renderApp';
-import {
-  emitPartial,
-  openSession,
-  pressElement,
-} from '../../support/sessionScreen';
+import {advanceTime, pressElement} from '../../support/renderApp';
+import {emitPartial, openSession} from '../../support/sessionScreen';
 
 function openSessionWithScreenReader() {
   const services = createTestServices();
@@ -22,7 +18,7 @@ async function tapMic(speaker: Speaker) {
   await advanceTime(500);
 }
 
-async function speakSentence(
+async function speakWithTaps(
   services: TestServices,
   speaker: Speaker,
   text: string,
@@ -43,8 +39,8 @@ test('the mic toggles although the setting is Hold', async () => {
 test('each translation is announced once, in the language of its reader', async () => {
   const services = await openSessionWithScreenReader();
 
-  await speakSentence(services, 'A', 'Good morning');
-  await speakSentence(services, 'B', 'Hola');
+  await speakWithTaps(services, 'A', 'Good morning');
+  await speakWithTaps(services, 'B', 'Hola');
 
   expect(services.screenReader.announcements).toEqual([
     {text: '[es] Good morning', languageTag: 'es'},

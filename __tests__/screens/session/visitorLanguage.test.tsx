@@ -1,12 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 import {BackendError} from '../../../app/services/interfaces/backend';
 import type {TestServices} from '../../support/createTestServices';
-import {advanceTime} from '../../support/renderApp';
+import {advanceTime, pressElement} from '../../support/renderApp';
 import {
   getPane,
   holdMic,
   openSession,
-  pressElement,
   releaseMic,
   setNetworkConnected,
   speakSentence,

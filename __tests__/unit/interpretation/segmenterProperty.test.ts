@@ -105,7 +105,7 @@ type Press =
     ? Value
     : never;
 
-/** Plays `press` into a segmenter. `expectedWords` is the recognizer's last opinion of every word. */
+/** Plays `press` into a segmenter. `expectedWords` is the recognizer's last result for every word. */
 function playPress(
   press: Press,
   language: Language,

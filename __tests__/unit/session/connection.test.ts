@@ -1,6 +1,7 @@
 import {retryConnection} from '../../../app/redux/thunks/sessionThunks';
 import {BackendError} from '../../../app/services/interfaces/backend';
-import {advanceTime, startTestSession, waitForDuration} from './testPhone';
+import {sleep} from '../../support/sleep';
+import {advanceTime, startTestSession} from './testPhone';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -79,7 +80,7 @@ test.each([5000, 200_000])(
 
 test('a probe that hangs on the old link does not delay the new one', async () => {
   const {phone} = await startSilentOutage();
-  phone.interpretation.warmUp.mockImplementation(() => waitForDuration(8000));
+  phone.interpretation.warmUp.mockImplementation(() => sleep(8000));
   await advanceTime(1000);
   await phone.setOnline(false);
   phone.interpretation.warmUp.mockResolvedValue();
@@ -101,7 +102,7 @@ test('a phone that wrongly reports no link reconnects on the next probe', async 
 test('a call that times out after the reconnection starts no second outage', async () => {
   const phone = await startTestSession();
   phone.interpretation.translate.mockImplementationOnce(async () => {
-    await waitForDuration(8000);
+    await sleep(8000);
     throw new BackendError('unreachable');
   });
   await phone.typeText('A', 'hello');

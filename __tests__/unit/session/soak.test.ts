@@ -87,7 +87,7 @@ async function recoverFromFaults(phone: TestPhone): Promise<void> {
 }
 
 /** Kills the app and launches it on the same storage. */
-function relaunch(phone: TestPhone): Promise<TestPhone> {
+function relaunchPhone(phone: TestPhone): Promise<TestPhone> {
   jest.clearAllTimers();
   return startTestSession({
     device: createTestDevice(phone.device),
@@ -133,7 +133,7 @@ test.each([
         random.hasChance(relaunchChance) &&
         !phone.getSession().hasUnsavedTurns
       ) {
-        phone = await relaunch(phone);
+        phone = await relaunchPhone(phone);
       }
     }
 

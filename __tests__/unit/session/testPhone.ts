@@ -12,6 +12,7 @@ import {BackendError} from '../../../app/services/interfaces/backend';
 import type {Speaker} from '../../../app/types/conversation';
 import type {SessionOptions} from '../../../app/types/session';
 import type {Settings} from '../../../app/types/settings';
+import {sleep} from '../../support/sleep';
 import {
   createTestAuth,
   createTestInstitutions,
@@ -29,10 +30,6 @@ export async function advanceTime(durationMs = 0): Promise<void> {
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 
-export function waitForDuration(durationMs: number): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, durationMs));
-}
-
 export interface TestPhoneOptions {
   device?: TestDevice;
   settings?: Partial<Settings>;
@@ -41,7 +38,7 @@ export interface TestPhoneOptions {
 }
 
 /** The real store, pipeline and repository on a test device and a test backend. */
-export function createTestPhone({
+function createTestPhone({
   device = createTestDevice(),
   settings = {},
   roomServer = createTestRoomServer(),
@@ -95,6 +92,7 @@ export function createTestPhone({
       return ids.map(id => entities[id]);
     },
     getSourceTexts: () => phone.getTurns().map(turn => turn.sourceText),
+    getTranslatedTexts: () => phone.getTurns().map(turn => turn.translatedText),
     /** An outage that the phone does not report. */
     setBackendReachable(isReachable: boolean) {
       isBackendReachable = isReachable;
@@ -132,7 +130,7 @@ export function createTestPhone({
     /** Delays the next translation's response. */
     delayNextTranslation(delayMs: number) {
       interpretation.translate.mockImplementationOnce(async request => {
-        await waitForDuration(delayMs);
+        await sleep(delayMs);
         return `[${request.targetLanguage}] ${request.text}`;
       });
     },

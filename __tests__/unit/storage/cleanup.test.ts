@@ -1,3 +1,4 @@
+import {sleep} from '../../support/sleep';
 import {
   createConversation,
   createTestRepository,
@@ -78,7 +79,7 @@ test("deletes the recognizer's temporary files before a new recording can start"
   const {device, repository, cleanUp} = createTestRepository();
   const events: string[] = [];
   device.fileSystem.removeRecognizerTemporaryFiles = async () => {
-    await new Promise(resolve => setTimeout(resolve));
+    await sleep(0);
     events.push('temporary files removed');
   };
 

@@ -66,7 +66,7 @@ async function createInitialDevice(): Promise<TestDevice> {
 }
 
 /** Relaunches, runs the launch cleanup, and returns every key and file. */
-async function relaunch(device: TestDevice) {
+async function relaunchRepository(device: TestDevice) {
   await createTestRepository(device).cleanUp();
   const entries = [...device.keyValueStore.entries].filter(
     ([, value]) => value !== '[]',
@@ -86,14 +86,16 @@ async function tryOperation(device: TestDevice, operation: Operation) {
 async function getCompletedState(operation: Operation) {
   const device = await createInitialDevice();
   await operation(createTestRepository(device).repository);
-  return relaunch(device);
+  return relaunchRepository(device);
 }
 
 describe.each(Object.entries(OPERATIONS))('%s', (_name, operation) => {
   test.each(FAULT_KINDS)(
     'applies completely or not at all after a %s at each operation',
     async kind => {
-      const initialState = await relaunch(await createInitialDevice());
+      const initialState = await relaunchRepository(
+        await createInitialDevice(),
+      );
       const completedState = await getCompletedState(operation);
       expect(completedState).not.toEqual(initialState);
 
@@ -106,7 +108,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_name, operation) => {
         const allowedStates = isResolved
           ? [completedState]
           : [initialState, completedState];
-        expect(allowedStates).toContainEqual(await relaunch(device));
+        expect(allowedStates).toContainEqual(await relaunchRepository(device));
         hasFaulted = fault.hasFaulted();
       }
     },
@@ -124,7 +126,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_name, operation) => {
         await operation(attempt.repository);
       }
 
-      expect(await relaunch(device)).toEqual(completedState);
+      expect(await relaunchRepository(device)).toEqual(completedState);
       hasFaulted = fault.hasFaulted();
     }
   });
@@ -139,10 +141,10 @@ test.each([
 ])('%s leaves no key or file of the conversation', async (name, id) => {
   const {entries, files} = await getCompletedState(OPERATIONS[name]);
 
-  const remains = [...Object.entries(entries).flat(), ...files].filter(
+  const remainingData = [...Object.entries(entries).flat(), ...files].filter(
     text => text.includes(`/${id}`) || text.includes(`"id":"${id}"`),
   );
-  expect(remains).toEqual([]);
+  expect(remainingData).toEqual([]);
 });
 
 test('a deletion completes after a crash at each operation of the launch cleanup', async () => {
@@ -159,7 +161,7 @@ test('a deletion completes after a crash at each operation of the launch cleanup
 
     await createTestRepository(fault.faultyDevice).cleanUp();
 
-    expect(await relaunch(device)).toEqual(completedState);
+    expect(await relaunchRepository(device)).toEqual(completedState);
     hasFaulted = fault.hasFaulted();
   }
 });

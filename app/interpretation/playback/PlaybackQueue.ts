@@ -18,7 +18,7 @@ type PauseReason = 'mic' | 'background' | 'ended';
 export class PlaybackQueue {
   /** The first item is the one that is loading or playing. */
   private items: QueueItem[] = [];
-  /** Identifies the attempt to play the first item. An attempt that finds itself replaced gives up. */
+  /** Identifies the attempt to play the first item. A superseded attempt stops. */
   private attempt: {item: QueueItem; isPlaying: boolean} | null = null;
   private readonly pauseReasons = new Set<PauseReason>();
   private playerRelease: Promise<void> = Promise.resolve();

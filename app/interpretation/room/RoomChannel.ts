@@ -11,7 +11,7 @@ import {RoomReceiver} from './RoomReceiver';
 import {RoomSendQueue} from './RoomSendQueue';
 
 const SUBSCRIBE_TIMEOUT_MS = 5000;
-export const END_MARKER_TIMEOUT_MS = 5000;
+const END_MARKER_TIMEOUT_MS = 5000;
 const FLUSH_TIMEOUT_MS = 5000;
 const CLOSE_TIMEOUT_MS = 3000;
 

@@ -14,7 +14,7 @@ import type {TurnPipeline} from '../turns/TurnPipeline';
 import {type Sentence, TranscriptSegmenter} from './TranscriptSegmenter';
 
 export const MAX_UTTERANCE_MS = 30_000;
-export const TOGGLE_IDLE_TIMEOUT_MS = 3000;
+const TOGGLE_IDLE_TIMEOUT_MS = 3000;
 /** A recognizer can report a word before it has been spoken to its end. */
 const AUDIO_END_PADDING_MS = 200;
 

@@ -2,7 +2,7 @@ import type {RecognitionResult} from '../../services/interfaces/audio';
 import {Timer} from '../Timer';
 import {hasSameWords, splitWords, type Word} from './words';
 
-export const SILENCE_TIMEOUT_MS = 800;
+const SILENCE_TIMEOUT_MS = 800;
 
 export interface Sentence {
   /** The sentence's index in the press. An index that is in use replaces that sentence and all later ones. */

@@ -7,7 +7,7 @@ import type {Translator} from './Translator';
  * Longer than about four of five gaps between words, and short enough for a 300 ms translation to arrive
  * within the silence window. `npm run benchmark -- tuning` shows the trade-off.
  */
-export const STABLE_TEXT_DELAY_MS = 410;
+const STABLE_TEXT_DELAY_MS = 410;
 /** A slow speaker pauses after every word. The budget keeps their cost near twice their text. */
 const WASTE_BUDGET_PER_CHARACTER = 1.1;
 const INITIAL_WASTE_BUDGET = 150;

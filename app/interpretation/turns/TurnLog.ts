@@ -61,7 +61,7 @@ export class TurnLog {
     return turn;
   }
 
-  /** Replaces the text of `turn`, removes the merged turns, and keeps what they all said as a revision. */
+  /** Replaces the text of `turn`, removes the merged turns, and keeps their earlier text as a revision. */
   reviseTurn(
     turn: SessionTurn,
     revision: {kind: RevisionKind; mergedTurnIds: string[]},
@@ -93,7 +93,7 @@ export class TurnLog {
     }
   }
 
-  /** Null marks a failure. Ignored unless the turn still says `sourceText` and has no translation. */
+  /** Null marks a failure. Ignored unless the turn still has `sourceText` and has no translation. */
   setTranslation(
     turnId: string,
     sourceText: string,

@@ -47,7 +47,7 @@ export function createConversationRepository(
   const queue = new SerialQueue();
 
   /** Runs outside the queue, so that a long purge never delays a turn. */
-  async function purge(deletions: PendingDeletion[]): Promise<void> {
+  async function purgePending(deletions: PendingDeletion[]): Promise<void> {
     for (const deletion of deletions) {
       await purgeDeletion(device, deletion);
       await queue.run(() => clearPendingDeletion(store, deletion));
@@ -102,7 +102,7 @@ export function createConversationRepository(
       // A conversation without a turn has no record, but it can have recordings.
       const removal =
         deletions.length > 0
-          ? purge(deletions)
+          ? purgePending(deletions)
           : removeOrphanedRecordings(device, [conversation.id], () => false);
       await removal.catch(deferToCleanUp);
     },
@@ -111,7 +111,7 @@ export function createConversationRepository(
       const deletions = await queue.run(() =>
         commitDeletionOfAll(store, ownerId),
       );
-      await purge(deletions).catch(deferToCleanUp);
+      await purgePending(deletions).catch(deferToCleanUp);
     },
 
     renameConversation: (conversation, title) =>
@@ -141,7 +141,7 @@ export function createConversationRepository(
           }
         }),
         removeSpeechCache(fileSystem, isSessionRunning),
-        listPendingDeletions(store).then(purge),
+        listPendingDeletions(store).then(purgePending),
         removeAllOrphanedRecordings(device, id => recordingIds.has(id)),
       ]);
     },

@@ -1,20 +1,8 @@
 import {indexedDBLocalPersistence} from 'firebase/auth';
 import {createServices} from '../../../app/services/createServices';
-import type {FirebaseConfig} from '../../../app/services/firebase/config';
 import {createFirebaseServices} from '../../../app/services/firebase/createFirebaseServices';
 import type {DeviceServices, Services} from '../../../app/services/interfaces';
-import {
-  EMULATOR_HOST,
-  PROJECT_ID,
-  REGION,
-} from '../../emulators/emulatorConfig';
-
-const EMULATOR_CONFIG: FirebaseConfig = {
-  apiKey: 'demo-api-key',
-  projectId: PROJECT_ID,
-  functionsRegion: REGION,
-  emulatorHost: EMULATOR_HOST,
-};
+import {EMULATOR_APP_CONFIG} from '../../emulators/emulatorConfig';
 
 /** Firebase stores the signed-in user under the app name, so each `deviceId` has its own. */
 export function createDevServices(
@@ -24,7 +12,7 @@ export function createDevServices(
   return createServices(
     device,
     createFirebaseServices(
-      EMULATOR_CONFIG,
+      EMULATOR_APP_CONFIG,
       indexedDBLocalPersistence,
       deviceId,
     ),

@@ -1,6 +1,6 @@
 import type {LanguageCode} from '../../../contract/languages';
 
-export interface DialogueLine {
+interface DialogueLine {
   /** A is the staff member, and B is the visitor. */
   speaker: 'A' | 'B';
   text: Partial<Record<LanguageCode, string>>;

@@ -5,7 +5,7 @@ import {
   type GoogleProviderOptions,
 } from './googleRequest';
 import {memoizeAsync} from './memoizeAsync';
-import {splitText} from './splitText';
+import {splitByByteCount} from './splitByByteCount';
 import {ProviderError, type SpeechProvider} from './types';
 
 /** The service accepts 5,000 bytes, but rejects a long sentence at a lower, undocumented length. */
@@ -65,7 +65,7 @@ export function createGoogleSpeechProvider(
 
     async synthesize(text, voiceCode) {
       const audioChunks = await Promise.all(
-        splitText(text, MAX_CHUNK_BYTE_COUNT).map(chunk =>
+        splitByByteCount(text, MAX_CHUNK_BYTE_COUNT).map(chunk =>
           synthesizeChunk(chunk, voiceCode),
         ),
       );

@@ -72,7 +72,7 @@ export function startNativeRecognition(
     }
   }
 
-  function finish(): void {
+  function finishRecognition(): void {
     state = 'ending';
     clearTimeout(timer);
     subscriptions.forEach(subscription => subscription.remove());
@@ -80,17 +80,17 @@ export function startNativeRecognition(
     request.onEnd(error);
   }
 
-  function abort(): void {
+  function abortRecognition(): void {
     state = 'ending';
     acceptsEvents = true;
-    setTimer(finish, ABORT_TIMEOUT_MS);
+    setTimer(finishRecognition, ABORT_TIMEOUT_MS);
     nativeModule.abort();
   }
 
   function waitForEnd(): void {
     if (state !== 'ending') {
       state = 'ending';
-      setTimer(abort, END_TIMEOUT_MS);
+      setTimer(abortRecognition, END_TIMEOUT_MS);
     }
   }
 
@@ -146,14 +146,14 @@ export function startNativeRecognition(
     }),
     nativeModule.addListener('end', () => {
       if (acceptsEvents) {
-        finish();
+        finishRecognition();
       }
     }),
   ];
 
   setTimer(() => {
     error = 'failed';
-    abort();
+    abortRecognition();
   }, START_TIMEOUT_MS);
   nativeModule.start(options);
 

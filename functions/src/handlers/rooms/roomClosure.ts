@@ -7,7 +7,7 @@ import {
 } from './roomDocuments';
 
 /** How long a closed room keeps its messages for a member who is offline. */
-export const MESSAGE_RETENTION_MS = 2 * 60_000;
+const MESSAGE_RETENTION_MS = 2 * 60_000;
 
 /**
  * Closes an open room and, if it was active, appends the end marker in the same commit. Returns the

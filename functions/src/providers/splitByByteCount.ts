@@ -21,7 +21,7 @@ function splitIntoSegments(
 }
 
 /** Returns non-blank chunks of at most `maxByteCount` UTF-8 bytes, keeping sentences whole where they fit. */
-export function splitText(text: string, maxByteCount: number): string[] {
+export function splitByByteCount(text: string, maxByteCount: number): string[] {
   const chunks = [''];
   for (const segment of splitIntoSegments(text, maxByteCount)) {
     const lastIndex = chunks.length - 1;

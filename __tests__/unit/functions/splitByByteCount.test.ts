@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {splitText} from '../../../functions/src/providers/splitText';
+import {splitByByteCount} from '../../../functions/src/providers/splitByByteCount';
 
 const anyText = fc.string({unit: 'grapheme', maxLength: 200, size: 'max'});
 const anyMaxByteCount = fc.integer({min: 4, max: 100});
@@ -9,26 +9,29 @@ function removeWhitespace(text: string): string {
 }
 
 test('a text within the limit stays whole', () => {
-  expect(splitText('Sit down. Breathe in.', 100)).toEqual([
+  expect(splitByByteCount('Sit down. Breathe in.', 100)).toEqual([
     'Sit down. Breathe in.',
   ]);
 });
 
 test('a text is split between sentences where they fit', () => {
-  expect(splitText('Sit down. Breathe in slowly.', 20)).toEqual([
+  expect(splitByByteCount('Sit down. Breathe in slowly.', 20)).toEqual([
     'Sit down. ',
     'Breathe in slowly.',
   ]);
 });
 
 test('a long sentence is split between words, keeping a decimal number whole', () => {
-  expect(splitText('Take about 2.5 mg', 12)).toEqual(['Take about ', '2.5 mg']);
+  expect(splitByByteCount('Take about 2.5 mg', 12)).toEqual([
+    'Take about ',
+    '2.5 mg',
+  ]);
 });
 
 test('no chunk exceeds maxByteCount', () => {
   fc.assert(
     fc.property(anyText, anyMaxByteCount, (text, maxByteCount) => {
-      for (const chunk of splitText(text, maxByteCount)) {
+      for (const chunk of splitByByteCount(text, maxByteCount)) {
         expect(Buffer.byteLength(chunk)).toBeLessThanOrEqual(maxByteCount);
       }
     }),
@@ -39,7 +42,7 @@ test('no chunk exceeds maxByteCount', () => {
 test('the chunks lose and repeat no character', () => {
   fc.assert(
     fc.property(anyText, anyMaxByteCount, (text, maxByteCount) => {
-      const joinedText = splitText(text, maxByteCount).join('');
+      const joinedText = splitByByteCount(text, maxByteCount).join('');
       expect(removeWhitespace(joinedText)).toBe(removeWhitespace(text));
     }),
     {seed: 1},
