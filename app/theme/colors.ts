@@ -64,7 +64,7 @@ export const DARK_THEME: Theme = {
   panes: {A: '#16213E', B: '#231D45'},
 };
 
-/** Colours that are the same in both themes. */
+/** Colors that are the same in both themes. */
 export const FIXED_COLORS = {
   logoStart: '#6A3DE8',
   logoEnd: '#2F86E8',
@@ -74,7 +74,7 @@ export const FIXED_COLORS = {
 
 export const SPEAKER_TONES: Record<Speaker, Tone> = {A: 'staff', B: 'visitor'};
 
-/** A foreground colour: a text colour, or a tone's accent. */
+/** A foreground color: a text color, or a tone's accent. */
 export type ColorName = Tone | 'text' | 'textMuted' | 'accentForeground';
 
 export function getColor(theme: Theme, name: ColorName): string {

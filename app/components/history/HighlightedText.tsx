@@ -12,7 +12,7 @@ interface HighlightedTextProps {
 
 /**
  * The spans of `text`, with the first match of `query` marked. Use it inside a text component.
- * Only the colours change, because a change of weight would split joined letters.
+ * Only the colors change, because a change of weight would split joined letters.
  */
 export function HighlightedText({text, query}: HighlightedTextProps) {
   const theme = useTheme();

@@ -42,7 +42,7 @@ export function CodeInput({
         enterKeyHint="go"
         submitBehavior="submit"
         allowFontScaling={false}
-        // The boxes draw the code, so the input's own text takes the colour of the card.
+        // The boxes draw the code, so the input's own text takes the color of the card.
         style={[styles.input, {color: card}]}
       />
     </View>

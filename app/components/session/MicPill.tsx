@@ -37,7 +37,7 @@ interface MicPillProps {
   isPreview?: boolean;
 }
 
-/** The shape of a mic button, without its behaviour. */
+/** The shape of a mic button, without its behavior. */
 export function MicPill({
   tone,
   label,

@@ -9,7 +9,7 @@ interface PaneFrameProps extends ViewProps {
   isRotated: boolean;
 }
 
-/** One speaker's part of the screen: their colour, interface language and orientation. */
+/** One speaker's part of the screen: their color, interface language and orientation. */
 export function PaneFrame({
   speaker,
   isRotated,
