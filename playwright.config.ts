@@ -8,6 +8,8 @@ export default defineConfig({
   // The emulators and one browser already occupy two cores.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
+  // A starved emulator can exceed the app's call timeout. The report lists a retried test as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: {timeout: 30_000},
