@@ -26,7 +26,7 @@ export class ConnectionMonitor {
 
   constructor(private readonly options: ConnectionMonitorOptions) {}
 
-  /** The phone's report only speeds things up. It can be stale, so the probes do not depend on it. */
+  /** The phone's report only triggers an earlier probe. It can be stale, so the probes do not depend on it. */
   setLink(hasLink: boolean): void {
     if (hasLink === this.hasLink) {
       return;
