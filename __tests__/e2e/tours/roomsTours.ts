@@ -110,6 +110,16 @@ export const tourRoomSession: Tour = async context => {
 
   await guest.page.getByTestId('end-session').click();
   await inspect('room-guest-end', guest);
+
+  const offlineWarning = guest.getText(
+    t('session:end.roomOffline', {lng: 'es'}),
+  );
+  await guest.controls.setNetworkConnected(false);
+  await expect(offlineWarning).toBeVisible();
+  await inspect('room-guest-end-offline', guest);
+  await guest.controls.setNetworkConnected(true);
+  await expect(offlineWarning).toBeHidden();
+
   await guest.page
     .getByText(t('session:end.saveText', {lng: 'es'}), {exact: true})
     .click();

@@ -3,6 +3,9 @@ import {useAppSelector} from '../../redux/hooks';
 import type {RootState} from '../../redux/rootReducer';
 import {Chip} from '../common/Chip';
 
+/** The largest text scale at which the chip and End fit side by side on the narrowest phone. */
+export const ROOM_BAR_FONT_SCALE = 1.1;
+
 const APPEARANCES = {
   connected: {tone: 'success', icon: 'checkmark-circle'},
   reconnecting: {tone: 'warning', icon: 'sync'},
@@ -28,7 +31,7 @@ export function RoomStatusChip() {
       testID="room-status"
       {...APPEARANCES[status]}
       label={t(`bar.${status}`)}
-      maxFontSizeMultiplier={1.1}
+      maxFontSizeMultiplier={ROOM_BAR_FONT_SCALE}
     />
   );
 }

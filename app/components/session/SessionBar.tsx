@@ -9,7 +9,7 @@ import {COMPACT_FONT_SCALE} from '../../theme/typography';
 import {IconButton} from '../common/IconButton';
 import {PillButton} from '../common/PillButton';
 import {ElapsedTime} from './ElapsedTime';
-import {RoomStatusChip} from './RoomStatusChip';
+import {ROOM_BAR_FONT_SCALE, RoomStatusChip} from './RoomStatusChip';
 
 /** Below this width, in unscaled points, the bar's buttons have room for an icon or a label, not both. */
 const MIN_FULL_WIDTHS = {onePhone: 350, room: 385};
@@ -87,7 +87,9 @@ export function SessionBar({isEnding, insetTop}: SessionBarProps) {
         label={t('bar.end')}
         isLoading={isEnding}
         disabled={isEnding}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        maxFontSizeMultiplier={
+          isRoom ? ROOM_BAR_FONT_SCALE : COMPACT_FONT_SCALE
+        }
         onPress={requestEnd}
       />
     </View>
